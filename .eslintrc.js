@@ -44,12 +44,13 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['build/', 'src/api/generated/'],
+  ignorePatterns: ['.data/', 'build/', 'playwright-report/', 'src/api/generated/', 'test-results/'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   rules: {
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
+    { files: ['jest.setup.js', 'test/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],
       rules: {
