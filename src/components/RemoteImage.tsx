@@ -1,0 +1,33 @@
+import { type ReactNode, useState } from 'react';
+import { Image, type ImageProps, StyleSheet } from 'react-native';
+import type { ImageSize } from '../api/generated/schema';
+import { useServices } from '../services/ServicesContext';
+import { getMediaUrl } from '../utils/mediaUrl';
+
+type Props = Pick<ImageProps, 'resizeMode' | 'style'> & {
+  /** Relative to the server. */
+  path: string | null;
+  size: ImageSize;
+  /** Shown without a `path`, and when the image fails to load. */
+  fallback: ReactNode;
+};
+
+/** A decorative image from the server that fills its parent. */
+export function RemoteImage({ path, size, fallback, resizeMode = 'cover', style }: Props) {
+  const { config } = useServices();
+  const [failedPath, setFailedPath] = useState<string | null>(null);
+  if (path === null || path === failedPath) {
+    return fallback;
+  }
+  return (
+    <Image
+      aria-hidden
+      accessibilityIgnoresInvertColors
+      source={{ uri: getMediaUrl(config.apiUrl, path, size) }}
+      resizeMode={resizeMode}
+      fadeDuration={0}
+      onError={() => setFailedPath(path)}
+      style={[StyleSheet.absoluteFill, style]}
+    />
+  );
+}
