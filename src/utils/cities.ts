@@ -1,3 +1,5 @@
+// Metro's inline requires evaluate this module, and with it the list, on first use.
+import rows from '../assets/geo/cities.json';
 import { foldText } from './foldText';
 
 export type City = { name: string; countryCode: string; lat: number; lng: number };
@@ -18,14 +20,9 @@ const ALTERNATE_NAME_MIN_QUERY_LENGTH = 4;
 const RANK_FACTORS = { wholeName: 0.05, wholeAlternateName: 0.2, namePrefix: 1, otherPrefix: 10 };
 
 /**
- * Returns rows of the form `key|key|…;name;countryCode;lat;lng;radiusKm;landmarkName`, by
- * descending population. The keys are folded names, the city's own first. The list is
- * evaluated on first use, and a search parses only the rows that it returns.
+ * A row is `key|key|…;name;countryCode;lat;lng;radiusKm;landmarkName`. The keys are folded names,
+ * the city's own first, and the rows are sorted by descending population.
  */
-function loadRows(): string[] {
-  return require('../assets/geo/cities.json');
-}
-
 function parseRow(row: string): CitySearchResult & { radiusKm: number } {
   const [, name = '', countryCode = '', lat, lng, radiusKm, landmarkName] = row.split(';');
   return {
@@ -59,7 +56,7 @@ export function searchCities(query: string): CitySearchResult[] {
     return [];
   }
   const matches: { row: string; rank: number }[] = [];
-  loadRows().forEach((row, index) => {
+  rows.forEach((row, index) => {
     const factor = row.includes(key) ? getRankFactor(row, key) : null;
     if (factor !== null) {
       matches.push({ row, rank: (index + 1) * factor });
@@ -85,7 +82,7 @@ function getDistanceKm(from: Position, to: Position): number {
 
 /** Measures to the edge of each city, so that a large city wins over its own boroughs. */
 export function findNearestCity(position: Position): City {
-  return loadRows()
+  return rows
     .map(row => {
       const { city, radiusKm } = parseRow(row);
       return { city, distanceKm: getDistanceKm(position, city) - radiusKm };
