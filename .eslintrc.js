@@ -50,6 +50,11 @@ module.exports = {
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
+    // Playwright requires a destructuring pattern in every fixture, and its `use` is not React's.
+    {
+      files: ['e2e/**'],
+      rules: { 'no-empty-pattern': 'off', 'react-hooks/rules-of-hooks': 'off' },
+    },
     { files: ['jest.setup.js', 'test/**'], env: { jest: true } },
     {
       files: ['*.ts', '*.tsx'],
