@@ -1,0 +1,112 @@
+export { isRefusal, toApiFailure, type ApiFailure, type Refusal } from '../api/failure';
+export {
+  changePassword,
+  confirmEmailVerification,
+  loadAccount,
+  registerPush,
+  requestEmailVerification,
+  selectAccount,
+  selectPushPermission,
+  setNotificationsEnabled,
+} from './accountSlice';
+export {
+  celebrationDismissed,
+  noticeDismissed,
+  selectCelebratedMatch,
+  selectMatchNotice,
+} from './announcementsSlice';
+export { chatDraftChanged, selectChatDraft } from './chatDraftsSlice';
+export {
+  chatClosed,
+  chatOpened,
+  loadOlderMessages,
+  selectChatStatus,
+  selectHistory,
+  selectOlderMessagesStatus,
+} from './chatsSlice';
+export {
+  joinCommunity,
+  leaveCommunity,
+  loadCommunities,
+  selectCommunities,
+  selectCommunitiesStatus,
+} from './communitiesSlice';
+export { createAppStore, type AppStore } from './createAppStore';
+export {
+  likeNoticeSeen,
+  openDeck,
+  selectCanUndoPass,
+  selectDeckCards,
+  selectDeckStatus,
+  selectHasSeenLikeNotice,
+} from './deckSlice';
+export {
+  cancelBlockingCalls,
+  languagePreferenceChanged,
+  retryBlockingCalls,
+  selectIsInForeground,
+  selectIsOnline,
+  selectLanguage,
+  selectLanguagePreference,
+  selectWaitingPhase,
+  type LanguagePreference,
+} from './deviceSlice';
+export { emptyFilter, saveFilter, selectActiveFilterCount, selectFilter } from './filterSlice';
+export { useAppDispatch, useAppSelector, useAppStore } from './hooks';
+export {
+  loadInboundLikes,
+  loadMoreInboundLikes,
+  selectInboundLikeCount,
+  selectInboundLikes,
+  selectInboundLikesStatus,
+} from './inboundLikesSlice';
+export type { ContentStatus } from './loadState';
+export {
+  selectHasMatchEnded,
+  selectListedMatches,
+  selectMatch,
+  selectMatchBadgeCount,
+  selectMatchesStatus,
+} from './matchSelectors';
+export { loadMatches, loadMoreMatches, searchMatches } from './matchThunks';
+export {
+  markMessagesRead,
+  messageQueued,
+  messageRetried,
+  selectUnsentMessages,
+  type UnsentMessage,
+} from './outboxSlice';
+export {
+  deleteImage,
+  loadOwnProfile,
+  saveProfile,
+  selectIsPaused,
+  selectOwnProfile,
+  setPaused,
+  toProfileInput,
+  uploadImage,
+} from './ownProfileSlice';
+export {
+  blockProfile,
+  markMatchSeen,
+  reportProfile,
+  swipeProfile,
+  undoLastPass,
+  unmatch,
+} from './queuedActions';
+export type { RootState } from './rootReducer';
+export {
+  confirmPasswordReset,
+  deleteAccount,
+  logIn,
+  logOut,
+  requestPasswordReset,
+  selectAppPhase,
+  selectHasSessionExpired,
+  selectUserId,
+  signUp,
+  type AppPhase,
+} from './sessionSlice';
+export type { AppDispatch, AppThunk } from './thunks';
+export { openProfile, selectProfileStatus, selectSuggestion } from './viewedProfilesSlice';
+export { selectQueuedSwipeCount, selectUnsentWriteCount } from './writeQueueSlice';

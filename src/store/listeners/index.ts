@@ -1,0 +1,16 @@
+import { addAccountListeners } from './account';
+import { addChatListeners } from './chats';
+import { addDiscoveryListeners } from './discovery';
+import { addLifecycleListeners } from './lifecycle';
+import type { StartListening } from './listen';
+import { addOutboxListeners } from './outbox';
+import { addWriteQueueListeners } from './writeQueue';
+
+export function addListeners(startListening: StartListening): void {
+  addLifecycleListeners(startListening);
+  addAccountListeners(startListening);
+  addWriteQueueListeners(startListening);
+  addDiscoveryListeners(startListening);
+  addChatListeners(startListening);
+  addOutboxListeners(startListening);
+}

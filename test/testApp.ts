@@ -1,0 +1,43 @@
+import axios from 'axios';
+import type { Services } from '../src/services/types';
+import { createAppStore } from '../src/store';
+import { createFakeBackend, type FakeBackend } from './fakeBackend';
+import { createFakeServices, type FakeServices } from './fakeServices';
+import { buildSession } from './fixtures';
+
+const { setImmediate: setRealImmediate } = jest.requireActual('timers');
+
+export type TestAppOptions = {
+  backend?: FakeBackend;
+  services?: Partial<Services>;
+  /** Defaults to true. */
+  isSignedIn?: boolean;
+};
+
+/** Lets every settled promise run its handlers. It works with fake timers too. */
+export function flushPromises(): Promise<void> {
+  return new Promise(resolve => setRealImmediate(resolve));
+}
+
+const runningApps: FakeServices[] = [];
+
+// A store has no end, so it is taken offline, which stops its socket and its retries.
+afterEach(() =>
+  runningApps.splice(0).forEach(({ connectivity }) => connectivity.setOnline?.(false)),
+);
+
+/** Starts the real store on fake services, and waits for its first requests to be answered. */
+export async function createTestApp(options: TestAppOptions = {}) {
+  const { backend = createFakeBackend(), isSignedIn = true } = options;
+  const services = createFakeServices(options.services);
+  if (isSignedIn && options.services?.tokenStore === undefined) {
+    await services.tokenStore.saveSession(buildSession());
+  }
+  axios.defaults.adapter = backend.adapter;
+  const store = createAppStore(services);
+  runningApps.push(services);
+  await flushPromises();
+  return { store, services, backend };
+}
+
+export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
