@@ -1,7 +1,10 @@
+export { chat } from './chat';
 export { common } from './common';
 export { enums } from './enums';
 export { errors } from './errors';
 export { form } from './form';
+export { matches } from './matches';
+export { network } from './network';
 export { profile } from './profile';
 export { tabs } from './tabs';
 export { validation } from './validation';

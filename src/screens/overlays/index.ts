@@ -1,0 +1,3 @@
+export { ConnectedOfflineBanner } from './ConnectedOfflineBanner';
+export { MatchNotice } from './MatchNotice';
+export { WaitingDialog } from './WaitingDialog';
