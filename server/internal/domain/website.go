@@ -1,0 +1,61 @@
+package domain
+
+import (
+	"net"
+	"net/url"
+	"strings"
+
+	"golang.org/x/net/idna"
+	"golang.org/x/net/publicsuffix"
+)
+
+// cleanWebsite turns a typed address into an http or https URL with a lower-case host.
+func (f FieldErrors) cleanWebsite(path string, value **string) {
+	f.CleanOptionalLine(path, value, WebsiteMaxLength)
+	if *value == nil {
+		return
+	}
+	address := **value
+	if !strings.Contains(address, "://") {
+		address = "https://" + address
+	}
+	website, err := url.Parse(address)
+	// User information is rejected because it disguises the host: https://bank.example@other.example.
+	if err != nil || (website.Scheme != "https" && website.Scheme != "http") || website.User != nil ||
+		strings.Contains(address, " ") || findRegistrableDomain(website.Hostname()) == "" {
+		f.Add(path, FieldErrorCodeInvalid)
+		return
+	}
+	// URL.String would percent-encode an internationalized host.
+	origin := website.Scheme + "://" + website.Host
+	**value = strings.ToLower(origin) + address[min(len(origin), len(address)):]
+	f.CleanText(path, *value, 1, WebsiteMaxLength)
+}
+
+// FindVerifiedDomain returns the registrable domain of website if verifiedEmail is at that domain
+// and the domain is not a public mail provider. Otherwise it returns nil.
+func FindVerifiedDomain(website, verifiedEmail string) *string {
+	parsed, err := url.Parse(website)
+	if err != nil {
+		return nil
+	}
+	name := findRegistrableDomain(parsed.Hostname())
+	if name == "" || name != findRegistrableDomain(getEmailHost(verifiedEmail)) {
+		return nil
+	}
+	return &name
+}
+
+// findRegistrableDomain returns the public suffix of host plus one label, or "" if there is none.
+// The result is ASCII, so that a homograph of another domain is recognizable.
+func findRegistrableDomain(host string) string {
+	asciiHost, err := idna.Lookup.ToASCII(host)
+	if err != nil || net.ParseIP(asciiHost) != nil {
+		return ""
+	}
+	name, err := publicsuffix.EffectiveTLDPlusOne(asciiHost)
+	if err != nil {
+		return ""
+	}
+	return name
+}
