@@ -1,8 +1,8 @@
 import { PALETTES, type Palette, type PaletteName } from './palettes';
 import { createRandom, type Random } from './random';
-import { drawElement, type Shape } from './svg';
+import { drawAt, drawElement, drawMirrored, type Shape } from './svg';
 
-export type Canvas = Palette & { random: Random };
+export type Canvas = Palette & { random: Random; isMirrored: boolean };
 
 /**
  * Draws on a square of 1000 units. A banner crop shows only y 330 to 670, so the subject belongs
@@ -56,7 +56,7 @@ function drawGradients({ sky, tones, sun }: Palette): Shape {
   ];
 }
 
-/** Returns the SVG document of `scene`. An odd `seed` mirrors it. */
+/** Returns the SVG document of `scene`. An even `seed` mirrors it. */
 export function drawDocument(
   scene: Scene,
   paletteName: PaletteName,
@@ -64,7 +64,8 @@ export function drawDocument(
   edgePixels: number,
 ): string {
   const palette = PALETTES[paletteName];
-  const transform = seed % 2 === 1 ? 'matrix(-1 0 0 1 1000 0)' : 'scale(1)';
+  const isMirrored = seed % 2 === 0;
+  const shape = scene({ ...palette, random: createRandom(seed), isMirrored });
   return drawElement(
     'svg',
     {
@@ -75,7 +76,7 @@ export function drawDocument(
     },
     [
       drawElement('defs', {}, drawGradients(palette)),
-      drawElement('g', { transform }, scene({ ...palette, random: createRandom(seed) })),
+      isMirrored ? drawAt([1000, 0], drawMirrored(shape)) : shape,
     ],
   );
 }

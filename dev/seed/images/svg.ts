@@ -61,6 +61,10 @@ export function drawRotated(degrees: number, shape: Shape): string {
   return drawElement('g', { transform: `rotate(${degrees})` }, shape);
 }
 
+export function drawMirrored(shape: Shape): string {
+  return drawElement('g', { transform: 'scale(-1 1)' }, shape);
+}
+
 /** Clips `shape` to `outline`. `id` must be unique within the image. */
 export function drawClipped(id: string, outline: Shape, shape: Shape): Shape {
   return [

@@ -53,7 +53,7 @@ function drawSatellite({ tones, highlight, sky, accent }: Canvas): Shape {
 }
 
 function drawPlanet({ random, tones, sky, sun }: Canvas): Shape {
-  const globe = drawDisc([300, 1340, 720], tones[2]);
+  const globe = drawDisc([300, 1340, 720], tones[1]);
   const drawPatch = (color: string, opacity: number, height: number) =>
     drawRect(
       [
@@ -72,7 +72,7 @@ function drawPlanet({ random, tones, sky, sun }: Canvas): Shape {
     ),
     globe,
     drawClipped('planet', globe, [
-      drawSeries(22, () => drawPatch(tones[1], 1, 54)),
+      drawSeries(22, () => drawPatch(tones[0], 1, 54)),
       drawSeries(14, () => drawPatch(sun, 0.75, 16)),
       drawDisc([180, 1500, 720], tones[4], 0.25),
       drawDisc([120, 1610, 720], tones[4], 0.25),

@@ -13,15 +13,18 @@ import {
   type Shape,
 } from '../svg';
 
-function drawPanel({ tones, sky }: Canvas): Shape {
+const CELL_COLOR = '#3468C8';
+const BACKING_COLOR = '#16255A';
+
+function drawPanel({ tones }: Canvas): Shape {
   return [
     drawPath('M0 22H220L250 40H24Z', tones[4], 0.25),
     drawStroke('M44 0V26M176-10V26', tones[4], 7),
     drawElement('g', { transform: 'skewX(-22)' }, [
       drawRect([0, -104, 204, 108, 5], WHITE),
-      drawRect([4, -100, 196, 100, 3], tones[4]),
+      drawRect([4, -100, 196, 100, 3], BACKING_COLOR),
       drawGrid(6, 3, (column, row) =>
-        drawRect([7 + column * 32, -97 + row * 32, 30, 30, 2], sky[0], 0.95 - row * 0.2),
+        drawRect([7 + column * 32, -97 + row * 32, 30, 30, 2], CELL_COLOR, 0.95 - row * 0.2),
       ),
       drawPath('M70-100H126L66 0H10ZM140-100H156L96 0H80Z', WHITE, 0.16),
     ]),

@@ -7,6 +7,7 @@ import {
   drawAt,
   drawDisc,
   drawGrid,
+  drawMirrored,
   drawPath,
   drawRect,
   drawSeries,
@@ -85,10 +86,12 @@ export const drawStudio: Scene = canvas => {
     drawTowers(canvas, { baseY: 680, maxHeight: 400, fill: FILLS.haze[0], isLit: false }),
     drawTowers(canvas, { baseY: 680, maxHeight: 300, fill: tones[1], isLit: true }),
   ];
+  // Mirroring the monitor back keeps its chart rising.
+  const monitor = canvas.isMirrored ? drawMirrored(drawMonitor(canvas)) : drawMonitor(canvas);
   return [
     drawWall(canvas, 'M70 140H930V650H70Z', 'M356 140V650M644 140V650', view),
     drawAt([210, 270], drawPendantLamp(canvas)),
-    drawAt([500, DESK_Y, 1.08], drawMonitor(canvas)),
+    drawAt([500, DESK_Y, 1.08], monitor),
     drawAt([880, DESK_Y, 1.1], drawPlant(canvas)),
     [accent, sun, tones[4]].map((color, index) =>
       drawRect([80 + random.getBetween(0, 20), DESK_Y - 24 - index * 24, 150, 24, 5], color),

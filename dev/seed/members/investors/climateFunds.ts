@@ -149,7 +149,7 @@ export const CLIMATE_FUNDS = [
       'Transport is the only sector whose emissions still grow. We like rail, bikes and unglamorous freight software.',
     portfolio: '21 companies, among them two that now run in more than 50 cities.',
     logo: { icon: 'route', color: '#B4233F' },
-    photos: { viaduct: 'ember', bridge: 'dusk', skyline: 'noon' },
+    photos: { viaduct: 'ember', bridge: 'dusk', skyline: 'blush' },
     hasWebsite: true,
   }),
   defineInvestor({

@@ -62,7 +62,7 @@ export const GENERALIST_FUNDS = [
     thesis: 'Housing companies back our fund, so we know what they will buy before we invest.',
     portfolio: '18 companies in renovation, timber construction and building operations.',
     logo: { icon: 'building', color: '#9A4A24' },
-    photos: { oldTown: 'dusk', skyline: 'noon', bridge: 'harvest' },
+    photos: { oldTown: 'dusk', skyline: 'blush', bridge: 'harvest' },
     hasWebsite: true,
   }),
   defineInvestor({

@@ -35,7 +35,7 @@ export const CLIMATE_STARTUPS = [
       ['Amara Okafor', 'Chief Scientist', 'Materials chemist working on mineralisation.'],
     ],
     logo: { icon: 'brick-wall', color: '#5B5F6B' },
-    photos: { mountains: 'blush', factory: 'dawn', skyline: 'noon' },
+    photos: { mountains: 'blush', factory: 'dawn', skyline: 'dawn' },
     hasWebsite: true,
   }),
   defineStartup({
