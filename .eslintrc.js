@@ -50,6 +50,8 @@ module.exports = {
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [
+    { files: ['index.js'], globals: { BUILD_CONFIG: 'readonly' } },
+    { files: ['./*.config.js', 'buildConfig.js'], env: { node: true } },
     // Playwright requires a destructuring pattern in every fixture, and its `use` is not React's.
     {
       files: ['e2e/**'],

@@ -18,7 +18,7 @@ export function createFakePushService(
   { gatewayUrl, requestPermission }: Options,
 ): PushService {
   const notifier = createMatchNotifier();
-  const pushToken = nanoid();
+  let pushToken = nanoid();
   let socket: WebSocket | null = null;
 
   function connectToGateway() {
@@ -50,6 +50,8 @@ export function createFakePushService(
     async unregister() {
       socket?.close();
       socket = null;
+      // The gateway may still hold notifications for the old token.
+      pushToken = nanoid();
       await dependencies.deleteDeviceToken();
     },
   };

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { DEFAULT_PORTS } from '../defaultPorts';
 
 export const PROJECT_DIRECTORY = path.join(__dirname, '../..');
 
@@ -18,8 +19,8 @@ export const settings = {
   mediaDirectory: process.env.MEDIA_DIR,
   host: process.env.DEV_HOST,
   chromiumPath: process.env.CHROMIUM_PATH,
-  apiPort: Number(process.env.API_PORT || 8080),
-  metroPort: Number(process.env.METRO_PORT || 8081),
-  pushGatewayPort: Number(process.env.PUSH_GATEWAY_PORT || 8088),
-  previewPort: Number(process.env.PREVIEW_PORT || 5173),
+  apiPort: Number(process.env.API_PORT || DEFAULT_PORTS.api),
+  metroPort: Number(process.env.METRO_PORT || DEFAULT_PORTS.metro),
+  pushGatewayPort: Number(process.env.PUSH_GATEWAY_PORT || DEFAULT_PORTS.pushGateway),
+  previewPort: Number(process.env.PREVIEW_PORT || DEFAULT_PORTS.preview),
 };
