@@ -29,7 +29,8 @@ export const profileHidden = createAction<string>('profile/hidden');
 export const socketOpened = createAction('socket/opened');
 export const matchCreated = createAction<Match>('match/created');
 export const matchUpdated = createAction<Match>('match/updated');
-export const matchEnded = createAction<{ matchId: string }>('match/ended');
+/** `isLocal` is set when the member ended the match on this device. */
+export const matchEnded = createAction<{ matchId: string; isLocal?: boolean }>('match/ended');
 export const messageReceived = createAction<Message>('message/received');
 export const messageAcked = createAction<MessageAck>('message/acked');
 export const messageRejected = createAction<MessageRejection>('message/rejected');

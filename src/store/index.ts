@@ -62,17 +62,22 @@ export {
 } from './inboundLikesSlice';
 export type { ContentStatus } from './loadState';
 export {
-  selectHasMatchEnded,
+  selectFoundMatches,
+  selectIsServerSearchNeeded,
   selectListedMatches,
   selectMatch,
   selectMatchBadgeCount,
+  selectMatchEnd,
   selectMatchesStatus,
+  selectSearchStatus,
 } from './matchSelectors';
-export { loadMatches, loadMoreMatches, searchMatches } from './matchThunks';
+export { loadMatches, loadMoreMatches, searchMatches, searchMoreMatches } from './matchThunks';
+export { getContiguousEnd, hasOlderMessages } from './messageHistory';
 export {
   markMessagesRead,
   messageQueued,
   messageRetried,
+  selectLastUnsentMessage,
   selectUnsentMessages,
   type UnsentMessage,
 } from './outboxSlice';
@@ -108,5 +113,10 @@ export {
   type AppPhase,
 } from './sessionSlice';
 export type { AppDispatch, AppThunk } from './thunks';
-export { openProfile, selectProfileStatus, selectSuggestion } from './viewedProfilesSlice';
+export {
+  loadProfile,
+  openProfile,
+  selectProfileStatus,
+  selectSuggestion,
+} from './viewedProfilesSlice';
 export { selectQueuedSwipeCount, selectUnsentWriteCount } from './writeQueueSlice';

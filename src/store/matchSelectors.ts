@@ -1,6 +1,7 @@
-import { createSelector } from '@reduxjs/toolkit';
-import type { Match } from '../api/generated/schema';
-import { getContentStatus } from './loadState';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
+import type { Match, MatchPartner } from '../api/generated/schema';
+import { foldText } from '../utils/foldText';
+import { getContentStatus, idleLoad, type ContentStatus } from './loadState';
 import { compareByActivity, sumBadgeCounts } from './matchRules';
 import type { RootState } from './rootReducer';
 
@@ -8,8 +9,9 @@ export function selectMatch(state: RootState, matchId: string): Match | undefine
   return state.matches.byId[matchId];
 }
 
-export function selectHasMatchEnded(state: RootState, matchId: string): boolean {
-  return matchId in state.matches.endedIds;
+/** Returns where the match was ended, or undefined unless it has ended. */
+export function selectMatchEnd(state: RootState, matchId: string) {
+  return state.matches.endedIds[matchId];
 }
 
 /** Every cached match, newest activity first. */
@@ -35,5 +37,40 @@ export function selectMatchesStatus(state: RootState) {
     isComplete: state.matches.isLastPageLoaded,
     load: state.matches.load,
     isOnline: state.device.isOnline,
+  });
+}
+
+const getFoldedName = weakMapMemoize((partner: MatchPartner) => foldText(partner.name));
+
+/** The cached matches whose partner has `partnerName` in the name, or that the server found. */
+export const selectFoundMatches = createSelector(
+  [
+    selectCachedMatches,
+    (state: RootState) => state.matches.search,
+    (_: RootState, partnerName: string) => partnerName,
+  ],
+  (matches, search, partnerName) => {
+    const foundIds = new Set(search.partnerName === partnerName ? search.matchIds : []);
+    const foldedName = foldText(partnerName) || partnerName;
+    return matches.filter(
+      ({ id, partner }) => foundIds.has(id) || getFoldedName(partner).includes(foldedName),
+    );
+  },
+);
+
+/** Offline, and when every match is cached, a search needs no request. */
+export function selectIsServerSearchNeeded({ matches, device }: RootState): boolean {
+  return device.isOnline && !matches.isLastPageLoaded;
+}
+
+export function selectSearchStatus(state: RootState, partnerName: string): ContentStatus {
+  const { search } = state.matches;
+  const isServerSearchNeeded = selectIsServerSearchNeeded(state);
+  const load = isServerSearchNeeded && search.partnerName === partnerName ? search.load : idleLoad;
+  return getContentStatus({
+    hasItems: selectFoundMatches(state, partnerName).length > 0,
+    isComplete: !isServerSearchNeeded || load.status === 'loaded',
+    load,
+    isOnline: true,
   });
 }

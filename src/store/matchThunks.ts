@@ -1,7 +1,7 @@
 import type { MatchPage } from '../api/generated/schema';
 import type { LoadOptions } from './loadState';
 import type { RootState } from './rootReducer';
-import { createApiThunk } from './thunks';
+import { createApiThunk, type AppThunk } from './thunks';
 
 export const MATCH_PAGE_SIZE = 50;
 
@@ -63,3 +63,13 @@ export const searchMatches = createApiThunk(
   (query: { partnerName: string; cursor?: string }, { extra: { api }, signal }) =>
     api.matches.listMatches({ ...query, limit: MATCH_PAGE_SIZE }, { signal }),
 );
+
+export function searchMoreMatches(partnerName: string): AppThunk {
+  return (dispatch, getState) => {
+    const { search } = getState().matches;
+    const isCurrent = search.partnerName === partnerName && search.load.status !== 'loading';
+    if (isCurrent && search.nextCursor !== null) {
+      void dispatch(searchMatches({ partnerName, cursor: search.nextCursor }));
+    }
+  };
+}

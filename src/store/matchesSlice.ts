@@ -22,7 +22,7 @@ type MatchesState = {
   /** The part of the tab badge that belongs to matches outside `byId`. */
   uncachedBadgeCount: number;
   /** A response that was computed before a match ended must not bring it back. */
-  endedIds: Record<string, true>;
+  endedIds: Record<string, 'local' | 'remote'>;
   load: LoadState;
   search: { partnerName: string; matchIds: string[]; nextCursor: string | null; load: LoadState };
 };
@@ -52,9 +52,9 @@ function upsertExistingMatch(state: MatchesState, match: Match) {
   upsertMatch(state, match);
 }
 
-function endMatch(state: MatchesState, matchId: string) {
+function endMatch(state: MatchesState, matchId: string, isLocal = false) {
   delete state.byId[matchId];
-  state.endedIds[matchId] = true;
+  state.endedIds[matchId] ??= isLocal ? 'local' : 'remote';
 }
 
 function applyPage(state: MatchesState, page: LoadedMatchPage) {
@@ -137,7 +137,9 @@ export const matchesSlice = createSlice({
         }
       })
       .addCase(matchCreated, (state, action) => upsertMatch(state, action.payload))
-      .addCase(matchEnded, (state, action) => endMatch(state, action.payload.matchId))
+      .addCase(matchEnded, (state, { payload }) =>
+        endMatch(state, payload.matchId, payload.isLocal),
+      )
       .addCase(messageReceived, ({ byId }, { payload: message }) => {
         const match = byId[message.matchId];
         if (match) {

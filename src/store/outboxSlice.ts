@@ -101,3 +101,7 @@ export const selectUnsentMessages = createSelector(
   [(state: RootState) => state.outbox.messages, (_: RootState, matchId: string) => matchId],
   (messages, matchId) => messages.filter(message => message.matchId === matchId),
 );
+
+export function selectLastUnsentMessage(state: RootState, matchId: string) {
+  return selectUnsentMessages(state, matchId).at(-1);
+}

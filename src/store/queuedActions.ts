@@ -32,7 +32,7 @@ function hideProfile(write: Write): AppThunk {
     const userId = selectUserId(getState());
     if (userId !== null) {
       dispatch(profileHidden(write.profileId));
-      dispatch(matchEnded({ matchId: getMatchId(userId, write.profileId) }));
+      dispatch(matchEnded({ matchId: getMatchId(userId, write.profileId), isLocal: true }));
       dispatch(writeQueued(write));
     }
   };
