@@ -20,6 +20,11 @@ body,
   outline: none;
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 .desktop {
   display: flex;
   flex: 1;
