@@ -6,5 +6,6 @@ export { form } from './form';
 export { matches } from './matches';
 export { network } from './network';
 export { profile } from './profile';
+export { safety } from './safety';
 export { tabs } from './tabs';
 export { validation } from './validation';
