@@ -19,3 +19,15 @@ func (h *handlers) UpdateAccount(ctx context.Context, request api.UpdateAccountR
 func (h *handlers) ChangePassword(ctx context.Context, request api.ChangePasswordRequestObject) (api.ChangePasswordResponseObject, error) {
 	return api.ChangePassword204Response{}, h.service.ChangePassword(ctx, getPrincipal(ctx), *request.Body)
 }
+
+func (h *handlers) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.service.DeleteAccount(ctx, getUserID(ctx))
+}
+
+func (h *handlers) PutDeviceToken(ctx context.Context, request api.PutDeviceTokenRequestObject) (api.PutDeviceTokenResponseObject, error) {
+	return api.PutDeviceToken204Response{}, h.service.PutDeviceToken(ctx, getPrincipal(ctx), *request.Body)
+}
+
+func (h *handlers) DeleteDeviceToken(ctx context.Context, _ api.DeleteDeviceTokenRequestObject) (api.DeleteDeviceTokenResponseObject, error) {
+	return api.DeleteDeviceToken204Response{}, h.service.DeleteDeviceToken(ctx, getPrincipal(ctx).SessionID)
+}
