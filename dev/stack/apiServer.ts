@@ -34,6 +34,8 @@ export async function startApiServer(options: Options) {
       MAIL_FROM: 'Roundmate <no-reply@roundmate.example>',
       AUTH_RATE_LIMIT_PER_MINUTE: '100000',
       ...process.env,
+      // The server logs its bound address at this level.
+      LOG_LEVEL: 'info',
       HTTP_ADDR: options.address,
       DATABASE_URL: options.databaseUrl,
       REDIS_URL: settings.redisUrl,
@@ -51,7 +53,7 @@ export async function startApiServer(options: Options) {
       createInterface({ input }).on('line', line => {
         lastLine = line;
         options.onLogLine(line);
-        const boundAddress = /listening.*?(\d+\.\d+\.\d+\.\d+:\d+)/.exec(line)?.[1];
+        const boundAddress = /"variable":"HTTP_ADDR","address":"(.+?)"/.exec(line)?.[1];
         if (boundAddress) {
           resolve(boundAddress);
         }
