@@ -92,6 +92,16 @@ export {
   uploadImage,
 } from './ownProfileSlice';
 export {
+  profileDraftChanged,
+  profileDraftStarted,
+  selectProfileDraft,
+  type DraftCity,
+  type DraftImage,
+  type ProfileDraft,
+  type ProfileFormValues,
+  type ProfileStep,
+} from './profileDraftSlice';
+export {
   blockProfile,
   markMatchSeen,
   reportProfile,

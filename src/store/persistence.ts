@@ -76,6 +76,7 @@ const persistedSlices: {
     reads,
   }),
   chatDrafts: drafts => drafts,
+  profileDraft: ({ draft }) => ({ draft }),
 };
 
 function selectStoredState<Name extends SliceName>(name: Name, state: RootState[Name]): object {

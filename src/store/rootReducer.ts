@@ -12,6 +12,7 @@ import { inboundLikesSlice } from './inboundLikesSlice';
 import { matchesSlice } from './matchesSlice';
 import { outboxSlice } from './outboxSlice';
 import { ownProfileSlice } from './ownProfileSlice';
+import { profileDraftSlice } from './profileDraftSlice';
 import { sessionSlice } from './sessionSlice';
 import { viewedProfilesSlice } from './viewedProfilesSlice';
 import { writeQueueSlice } from './writeQueueSlice';
@@ -29,6 +30,7 @@ const reduceSlices = combineSlices(
   matchesSlice,
   outboxSlice,
   ownProfileSlice,
+  profileDraftSlice,
   sessionSlice,
   viewedProfilesSlice,
   writeQueueSlice,

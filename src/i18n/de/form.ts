@@ -1,5 +1,6 @@
 export const form = {
   counter: '{{length}} / {{maxLength}}',
+  selectionCount: '{{selectedCount}} von {{maxCount}}',
   showPassword: 'Passwort anzeigen',
   hidePassword: 'Passwort verbergen',
   newPasswordHint: 'Mindestens {{minLength}} Zeichen.',

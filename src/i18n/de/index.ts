@@ -1,4 +1,5 @@
 export { chat } from './chat';
+export { auth } from './auth';
 export { common } from './common';
 export { enums } from './enums';
 export { errors } from './errors';
@@ -7,5 +8,6 @@ export { matches } from './matches';
 export { network } from './network';
 export { profile } from './profile';
 export { safety } from './safety';
+export { setup } from './setup';
 export { tabs } from './tabs';
 export { validation } from './validation';

@@ -1,5 +1,6 @@
 export const form = {
   counter: '{{length}} / {{maxLength}}',
+  selectionCount: '{{selectedCount}} of {{maxCount}}',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   newPasswordHint: 'At least {{minLength}} characters.',
