@@ -56,3 +56,18 @@ sql:
               import: roundmate/server/internal/domain
               type: Stage
               slice: true
+          - column: filters.industries
+            go_type: { import: roundmate/server/internal/domain, type: Industry, slice: true }
+          - column: filters.stages
+            go_type: { import: roundmate/server/internal/domain, type: Stage, slice: true }
+          - column: filters.radius_km
+            go_type: { import: roundmate/server/internal/domain, type: RadiusKm, pointer: true }
+          - column: filters.cooperation_model
+            go_type:
+              import: roundmate/server/internal/domain
+              type: CooperationModel
+              pointer: true
+          - column: profile_pairs.distance_km
+            go_type: { type: int, pointer: true }
+          - column: profile_pairs.shared_communities
+            go_type: { import: roundmate/server/internal/domain, type: Community, slice: true }

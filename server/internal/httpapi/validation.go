@@ -27,6 +27,7 @@ var bodyNormalizers = map[string]func() normalizer{
 	"putDeviceToken": func() normalizer { return &domain.DeviceTokenInput{} },
 	"putProfile":     func() normalizer { return &domain.ProfileInput{} },
 	"createReport":   func() normalizer { return &domain.ReportInput{} },
+	"putFilter":      func() normalizer { return &domain.FilterInput{} },
 }
 
 var schemaOptions = []openapi3.SchemaValidationOption{

@@ -4,7 +4,7 @@ CREATE TABLE swipes (
     to_id      uuid NOT NULL REFERENCES profiles,
     decision   text NOT NULL CHECK (decision IN ('like', 'pass')),
     created_at timestamptz NOT NULL,
-    PRIMARY KEY (from_id, to_id)
+    PRIMARY KEY (from_id, to_id) INCLUDE (decision, created_at)
 );
 CREATE INDEX swipes_to_id ON swipes (to_id, decision, from_id);
 

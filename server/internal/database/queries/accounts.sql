@@ -41,6 +41,8 @@ WITH erased_profile AS (
         SELECT from_id, to_id FROM swipes WHERE from_id = @account_id OR to_id = @account_id
         ORDER BY from_id, to_id FOR UPDATE
     )
+), deleted_filter AS (
+    DELETE FROM filters WHERE filters.owner_id = @account_id
 ), deleted_memberships AS (
     DELETE FROM memberships WHERE memberships.profile_id = @account_id
 ), deleted_join_attempts AS (
