@@ -1,18 +1,50 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, useState } from 'react';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import type { Credentials } from './src/api/generated/schema';
+import { Provider } from 'react-redux';
+import { ToastHost } from './src/components/ToastHost';
+import { i18n } from './src/i18n';
+import { RootNavigator, type WelcomeFooterRenderer } from './src/navigation/RootNavigator';
+import { WaitingDialog } from './src/screens/overlays/WaitingDialog';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
+import { createAppStore, selectLanguage, useAppSelector } from './src/store';
+import { useIsDarkScheme } from './src/theme';
 
 type Props = {
   services: Services;
-  renderWelcomeFooter?: (logIn: (credentials: Credentials) => void) => ReactNode;
+  renderWelcomeFooter?: WelcomeFooterRenderer;
 };
 
-export function App({ services }: Props) {
+export function App({ services, renderWelcomeFooter }: Props) {
+  const [store] = useState(() => createAppStore(services));
+  const isDarkScheme = useIsDarkScheme();
   return (
     <ServicesContext value={services}>
-      <SafeAreaProvider />
+      <Provider store={store}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <LanguageBinding />
+              <StatusBar barStyle={isDarkScheme ? 'light-content' : 'dark-content'} />
+              <RootNavigator renderWelcomeFooter={renderWelcomeFooter} />
+              <ToastHost />
+              <WaitingDialog />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </Provider>
     </ServicesContext>
   );
+}
+
+/** Applies the member's language to i18next. */
+function LanguageBinding() {
+  const language = useAppSelector(selectLanguage);
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+  return null;
 }

@@ -13,6 +13,7 @@ export type RootStackParamList = {
   LogIn: { email?: string } | undefined;
   ResetPassword: { email?: string } | undefined;
 
+  SessionLoad: undefined;
   RoleChoice: undefined;
   ProfileSetup: undefined;
 

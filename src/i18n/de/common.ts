@@ -6,6 +6,7 @@ export const common = {
   continue: 'Weiter',
   done: 'Fertig',
   loading: 'Wird geladen',
+  logOut: 'Abmelden',
   openSettings: 'Einstellungen öffnen',
   optional: 'Optional',
   retry: 'Wiederholen',

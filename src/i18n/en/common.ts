@@ -6,6 +6,7 @@ export const common = {
   continue: 'Continue',
   done: 'Done',
   loading: 'Loading',
+  logOut: 'Log out',
   openSettings: 'Open settings',
   optional: 'Optional',
   retry: 'Retry',

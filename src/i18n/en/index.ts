@@ -11,3 +11,7 @@ export { safety } from './safety';
 export { setup } from './setup';
 export { tabs } from './tabs';
 export { validation } from './validation';
+export { discover } from './discover';
+export { filters } from './filters';
+export { detail } from './detail';
+export { likes } from './likes';

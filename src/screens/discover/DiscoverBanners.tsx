@@ -1,0 +1,44 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../components/Banner';
+import { useFailureToast } from '../../hooks/useFailureToast';
+import {
+  likeNoticeSeen,
+  selectHasSeenLikeNotice,
+  selectIsPaused,
+  setPaused,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
+import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+
+export function DiscoverBanners() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const showFailure = useFailureToast();
+  const isPaused = useAppSelector(selectIsPaused);
+  const hasSeenLikeNotice = useAppSelector(selectHasSeenLikeNotice);
+  return (
+    <>
+      <ConnectedOfflineBanner />
+      {isPaused && (
+        <Banner
+          icon={EyeOff}
+          message={t('discover.paused')}
+          action={{
+            label: t('discover.resume'),
+            onPress: () => dispatch(setPaused(false)).unwrap().catch(showFailure),
+          }}
+        />
+      )}
+      {!hasSeenLikeNotice && (
+        <Banner
+          icon={Eye}
+          message={t('discover.likeNotice')}
+          action={{ label: t('discover.gotIt'), onPress: () => dispatch(likeNoticeSeen()) }}
+        />
+      )}
+    </>
+  );
+}
