@@ -1,0 +1,55 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { createFakeBackend, failWith } from '../../../test/fakeBackend';
+import { renderWithApp } from '../../../test/render';
+import { flushPromises } from '../../../test/testApp';
+import { emptyFilter } from '../../store';
+import { FiltersSheet } from './FiltersSheet';
+
+function renderSheet(backend = createFakeBackend()) {
+  return renderWithApp(<FiltersSheet onDismissed={jest.fn()} />, { backend });
+}
+
+async function pressControl(name) {
+  fireEvent.press(screen.getByLabelText(name));
+  await act(flushPromises);
+}
+
+test('Apply sends the chosen values', async () => {
+  const { backend } = await renderSheet();
+
+  fireEvent.changeText(screen.getByLabelText('Keyword'), '  storage ');
+  await pressControl('Seed');
+  await pressControl('100 km');
+  await pressControl('Pilot project');
+  await pressControl('Apply');
+
+  expect(backend.getRequests('PUT /filters')[0].body).toEqual({
+    ...emptyFilter,
+    keyword: 'storage',
+    stages: ['seed'],
+    radiusKm: 100,
+    cooperationModel: 'pilot',
+  });
+});
+
+test('a failed save keeps the input and names the cause', async () => {
+  const backend = createFakeBackend();
+  backend.on('PUT /filters', failWith('timeout'));
+  await renderSheet(backend);
+
+  await pressControl('Seed');
+  await pressControl('Apply');
+
+  expect(screen.getByText("The server didn't answer in time. Try again.")).toBeOnTheScreen();
+  expect(screen.getByLabelText('Seed')).toBeChecked();
+});
+
+test("Android's back button asks before it discards changes", async () => {
+  await renderSheet();
+  await pressControl('Seed');
+
+  fireEvent(screen.UNSAFE_getAllByType(Modal)[0], 'requestClose');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
