@@ -86,7 +86,11 @@ test('the empty deck has a button that opens Filters', async ({ page, device, ba
   await expect(page.getByRole('dialog', { name: 'Filters' })).toBeVisible();
 });
 
-test('a failed load offers "Try again" instead of the empty state', async ({ page, device, backend }) => {
+test('a failed load offers "Try again" instead of the empty state', async ({
+  page,
+  device,
+  backend,
+}) => {
   const { startup, first } = await createRankedMembers(backend);
   const restore = await device.failRequests('GET /discover');
   await device.openApp(startup);
@@ -126,7 +130,11 @@ test('a pass that is undone offline can become a like', async ({ page, device, b
   await expect.poll(() => listSwipes(backend, startup)).toEqual({ [first.name]: 'like' });
 });
 
-test('a tap on a card opens the profile with its score breakdown', async ({ page, device, backend }) => {
+test('a tap on a card opens the profile with its score breakdown', async ({
+  page,
+  device,
+  backend,
+}) => {
   const startup = await backend.createMember('Gridwise', {
     industries: ['climate', 'energy', 'ai_data'],
   });

@@ -63,7 +63,11 @@ test('a country omits profiles from other countries', async ({ page, device, bac
   await expectOnlyCard({ page, device }, expected);
 });
 
-test('an investor open to all industries passes any industry filter', async ({ page, device, backend }) => {
+test('an investor open to all industries passes any industry filter', async ({
+  page,
+  device,
+  backend,
+}) => {
   const investor = { isOpenToAllIndustries: true };
   const { expected } = await openFilters({ page, device, backend }, { investor });
 

@@ -37,7 +37,11 @@ test('a pass removes the like from the list', async ({ page, device, backend }) 
   await expect.poll(() => listSwipes(backend, startup)).toEqual({ [second.name]: 'pass' });
 });
 
-test('a member is told before the first like that likes are visible', async ({ page, device, backend }) => {
+test('a member is told before the first like that likes are visible', async ({
+  page,
+  device,
+  backend,
+}) => {
   const { startup } = await createRankedMembers(backend);
 
   await device.openApp(startup);

@@ -41,7 +41,9 @@ test('deck and profile of a startup', async ({ page, device, backend, t, capture
   await expect(page.getByText(t('detail.fit.terms.amount'))).toBeAttached();
   await capture('profile-startup');
 
-  await page.getByRole('button', { name: t('detail.openPhoto', { position: 1, total: 3 }) }).click();
+  await page
+    .getByRole('button', { name: t('detail.openPhoto', { position: 1, total: 3 }) })
+    .click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await capture('profile-photo');
   await page.getByRole('button', { name: t('common.close') }).click();

@@ -1,5 +1,6 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { MatchesScreen } from '../screens/matches/MatchesScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -13,6 +14,7 @@ export function MainTabs() {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Discover" component={DiscoverScreen} />
+      <Tab.Screen name="Matches" component={MatchesScreen} />
     </Tab.Navigator>
   );
 }
