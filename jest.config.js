@@ -31,7 +31,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   // Tests that render (*.test.tsx) and tests of the native adapters run under both platforms.
   projects: [
-    createProject('ios', ['**/*.test.ts?(x)']),
+    createProject('ios', ['**/*.test.{js,ts,tsx}']),
     createProject('android', ['**/*.test.tsx', '**/services/native/*.test.ts']),
   ],
   // The first render of a test file loads React Native's components, which a cold cache transpiles.
