@@ -1,6 +1,7 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
-import type { ErrorCode, FieldErrorCode } from '../src/api/generated/schema';
+import type { ErrorCode, FieldErrorCode, Match, Message } from '../src/api/generated/schema';
 import { emptyFilter } from '../src/store/filterSlice';
+import { sumBadgeCounts } from '../src/store/matchRules';
 import { buildAccount, buildOwnProfile, buildSession } from './fixtures';
 
 export type FakeRequest = {
@@ -125,3 +126,31 @@ export function createFakeBackend() {
 }
 
 export type FakeBackend = ReturnType<typeof createFakeBackend>;
+
+/** Serves `matches` as one page, each of them by id, and `messages` with paging. */
+export function serveMatches(backend: FakeBackend, matches: Match[], messages: Message[] = []) {
+  backend.on('GET /matches', { matches, badgeCount: sumBadgeCounts(matches), nextCursor: null });
+  matches.forEach(match => backend.on(`GET /matches/${match.id}`, match));
+  backend.on('GET /matches/:matchId/messages', serveMessages(messages));
+}
+
+export function serveMessages(messages: Message[]): Handler {
+  return ({ query: { after, before = Infinity, limit } }) => {
+    const range = messages.filter(
+      ({ sequenceNumber }) =>
+        sequenceNumber > Number(after ?? 0) && sequenceNumber < Number(before),
+    );
+    const page = after === undefined ? range.slice(-Number(limit)) : range.slice(0, Number(limit));
+    return { messages: page, hasMore: page.length < range.length };
+  };
+}
+
+/** Serves `items` under `listName`, in pages whose cursor is an index. */
+export function servePages(listName: string, items: unknown[], otherFields: object = {}): Handler {
+  return ({ query }) => {
+    const start = Number(query.cursor ?? 0);
+    const end = start + Number(query.limit);
+    const nextCursor = end < items.length ? String(end) : null;
+    return { [listName]: items.slice(start, end), nextCursor, ...otherFields };
+  };
+}

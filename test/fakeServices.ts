@@ -6,8 +6,8 @@ import type {
   SocketListeners,
 } from '../src/services/types';
 
-export function createFakeStorage() {
-  const items = new Map<string, string>();
+export function createFakeStorage(initialItems: Iterable<[string, string]> = []) {
+  const items = new Map(initialItems);
   return {
     items,
     getItem: async (key: string) => items.get(key) ?? null,

@@ -147,3 +147,14 @@ export function buildMessages(first: number, last: number): Message[] {
     buildMessage({ sequenceNumber: first + index }),
   );
 }
+
+/** Matches with the partners `Partner 0`, `Partner 1` and so on, newest activity first. */
+export function buildMatches(count: number, overrides: Partial<Match> = {}): Match[] {
+  return Array.from({ length: count }, (_, index) =>
+    buildMatch({
+      partner: buildPartner({ id: `partner-${index}`, name: `Partner ${index}` }),
+      lastMessageAt: CREATED_AT - index * 1_000,
+      ...overrides,
+    }),
+  );
+}

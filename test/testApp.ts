@@ -2,10 +2,19 @@ import axios from 'axios';
 import type { Services } from '../src/services/types';
 import { createAppStore } from '../src/store';
 import { createFakeBackend, type FakeBackend } from './fakeBackend';
-import { createFakeServices, type FakeServices } from './fakeServices';
+import {
+  createFakeConnectivity,
+  createFakeServices,
+  createFakeStorage,
+  createFakeTokenStore,
+  type FakeServices,
+} from './fakeServices';
 import { buildSession } from './fixtures';
 
 const { setImmediate: setRealImmediate } = jest.requireActual('timers');
+
+/** Longer than the throttle of redux-remember. */
+export const PERSISTENCE_DELAY_MS = 250;
 
 export type TestAppOptions = {
   backend?: FakeBackend;
@@ -41,3 +50,27 @@ export async function createTestApp(options: TestAppOptions = {}) {
 }
 
 export type TestApp = Awaited<ReturnType<typeof createTestApp>>;
+
+/** Advances the fake timers, and lets the promises between them settle. */
+export async function advanceTime(durationMs: number): Promise<void> {
+  await jest.advanceTimersByTimeAsync(durationMs);
+  await flushPromises();
+}
+
+export async function setOnline({ services }: TestApp, isOnline: boolean): Promise<void> {
+  services.connectivity.setOnline(isOnline);
+  await flushPromises();
+}
+
+/** Kills `app` once it has persisted its state, and starts another from it. Needs fake timers. */
+export async function restartApp(
+  app: TestApp,
+  { isOnline = true, backend = app.backend } = {},
+): Promise<TestApp> {
+  await advanceTime(PERSISTENCE_DELAY_MS);
+  const storage = createFakeStorage(app.services.storage.items);
+  const tokenStore = createFakeTokenStore(await app.services.tokenStore.loadSession());
+  await setOnline(app, false);
+  const connectivity = createFakeConnectivity(isOnline);
+  return createTestApp({ backend, services: { storage, tokenStore, connectivity } });
+}
