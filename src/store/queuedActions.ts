@@ -4,6 +4,7 @@ import { getMatchId } from './matchRules';
 import { selectMatch } from './matchSelectors';
 import { selectUserId } from './sessionSlice';
 import type { AppThunk } from './thunks';
+import { retainProfile } from './viewedProfilesSlice';
 import { writeQueued, type Write } from './writeQueueSlice';
 
 // Each of these changes the state at once, and queues the write that tells the server.
@@ -11,6 +12,10 @@ import { writeQueued, type Write } from './writeQueueSlice';
 export function swipeProfile({ toId, decision }: SwipeInput): AppThunk {
   return (dispatch, getState) => {
     if (!getState().writeQueue.answeredProfileIds[toId]) {
+      if (decision === 'like') {
+        // The match sheet and the chat show it.
+        dispatch(retainProfile(toId));
+      }
       dispatch(profileSwiped({ toId, decision }));
       dispatch(writeQueued({ type: 'swipe', profileId: toId, decision }));
     }

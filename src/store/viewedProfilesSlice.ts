@@ -73,14 +73,22 @@ export const viewedProfilesSlice = createSlice({
       }),
 });
 
-/** Keeps a cached profile available after it leaves the deck, and loads its current version. */
-export function openProfile(profileId: string): AppThunk {
+/** Keeps a profile available after it leaves the deck. Returns false unless it is cached. */
+export function retainProfile(profileId: string): AppThunk<boolean> {
   return (dispatch, getState) => {
     const cached = selectSuggestion(getState(), profileId);
     if (cached) {
       dispatch(viewedProfilesSlice.actions.profileViewed(cached));
     }
-    void dispatch(loadProfile({ profileId, isBlocking: !cached }));
+    return cached !== undefined;
+  };
+}
+
+/** Loads the current version of a profile, as a blocking call unless there is one to show. */
+export function openProfile(profileId: string): AppThunk {
+  return dispatch => {
+    const isCached = dispatch(retainProfile(profileId));
+    void dispatch(loadProfile({ profileId, isBlocking: !isCached }));
   };
 }
 

@@ -13,7 +13,7 @@ import { MessageText } from './MessageText';
 
 type Props = BubbleModel;
 
-export const MessageBubble = memo(function MessageBubble(props: Props) {
+function MessageBubbleView(props: Props) {
   const { clientId, text, sentAt, status, startsDay, endsGroup } = props;
   const { t } = useTranslation();
   const language = useLanguage();
@@ -58,7 +58,9 @@ export const MessageBubble = memo(function MessageBubble(props: Props) {
       )}
     </View>
   );
-});
+}
+
+export const MessageBubble = memo(MessageBubbleView);
 
 const useStyles = createThemedStyles(colors => ({
   row: { paddingHorizontal: 16, paddingBottom: 4 },

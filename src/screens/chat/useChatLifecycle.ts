@@ -15,7 +15,8 @@ import {
 
 /**
  * Loads the chat and the partner's profile, marks the match as opened, and leaves the screen once
- * the match has ended. `canLeave` is false while a sheet is still on screen.
+ * the match has ended. `canLeave` is false while a sheet is still on screen. Returns whether the
+ * match has ended.
  */
 export function useChatLifecycle(matchId: string, match: Match | undefined, canLeave: boolean) {
   const { t } = useTranslation();
@@ -56,4 +57,6 @@ export function useChatLifecycle(matchId: string, match: Match | undefined, canL
       navigation.goBack();
     }
   }, [matchEnd, isFocused, canLeave, navigation, t]);
+
+  return matchEnd !== undefined;
 }

@@ -44,7 +44,7 @@ function formatPreview(t: TFunction, match: Match, draft: string, unsent?: Unsen
     : t('matches.ownPreview', { text: lastMessage.text });
 }
 
-export const MatchRow = memo(function MatchRow({ match }: Props) {
+function MatchRowView({ match }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
@@ -90,7 +90,9 @@ export const MatchRow = memo(function MatchRow({ match }: Props) {
       </View>
     </Touchable>
   );
-});
+}
+
+export const MatchRow = memo(MatchRowView);
 
 const styles = StyleSheet.create({
   row: {
