@@ -3,10 +3,18 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Credentials } from '../api/generated/schema';
+import { LogInScreen } from '../screens/auth/LogInScreen';
+import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
+import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
+import { SignUpScreen } from '../screens/auth/SignUpScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { LikesScreen } from '../screens/likes/LikesScreen';
 import { MatchNotice } from '../screens/overlays/MatchNotice';
 import { ProfileDetailScreen } from '../screens/profile-detail/ProfileDetailScreen';
 import { SessionLoadScreen } from '../screens/session/SessionLoadScreen';
+import { EditProfileScreen } from '../screens/setup/EditProfileScreen';
+import { ProfileSetupScreen } from '../screens/setup/ProfileSetupScreen';
+import { RoleChoiceScreen } from '../screens/setup/RoleChoiceScreen';
 import { useServices } from '../services/ServicesContext';
 import { selectAppPhase, useAppSelector } from '../store';
 import { MainTabs } from './MainTabs';
@@ -39,13 +47,20 @@ export function RootNavigator({ renderWelcomeFooter }: Props) {
       >
         {phase === 'signedOut' && (
           <Stack.Group>
-            <Stack.Screen name="Welcome">{() => renderWelcomeFooter?.(() => {})}</Stack.Screen>
+            <Stack.Screen name="Welcome">
+              {() => <WelcomeScreen renderFooter={renderWelcomeFooter} />}
+            </Stack.Screen>
+            <Stack.Screen name="SignUp" component={SignUpScreen} />
+            <Stack.Screen name="LogIn" component={LogInScreen} />
+            <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
+            <Stack.Screen name="NewPassword" component={NewPasswordScreen} />
           </Stack.Group>
         )}
 
         {phase === 'setup' && (
           <Stack.Group>
-            <Stack.Screen name="RoleChoice" component={SessionLoadScreen} />
+            <Stack.Screen name="RoleChoice" component={RoleChoiceScreen} />
+            <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
           </Stack.Group>
         )}
 
@@ -58,6 +73,7 @@ export function RootNavigator({ renderWelcomeFooter }: Props) {
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
             <Stack.Screen name="Likes" component={LikesScreen} />
+            <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -12,6 +12,7 @@ export type RootStackParamList = {
   SignUp: undefined;
   LogIn: { email?: string } | undefined;
   ResetPassword: { email?: string } | undefined;
+  NewPassword: { email: string };
 
   SessionLoad: undefined;
   RoleChoice: undefined;
@@ -23,6 +24,7 @@ export type RootStackParamList = {
   Chat: { matchId: string };
   EditProfile: undefined;
 
+  DeleteAccount: undefined;
   Legal: { document: 'terms' | 'privacy' };
 };
 

@@ -10,7 +10,12 @@ export const setup = {
     startup: 'Finde Investoren und Unternehmen für deine nächste Runde.',
     investor: 'Sieh Startups, die zu These und Ticketgröße passen.',
     corporate: 'Finde Startups für Pilotprojekte, Einkauf oder Beteiligung.',
-    accountMenu: 'Konto',
+  },
+  account: {
+    logOut: 'Abmelden',
+    logOutTitle: 'Abmelden?',
+    logOutMessage: 'Dein unfertiges Profil wird von diesem Handy gelöscht.',
+    delete: 'Konto löschen',
   },
   basics: {
     title: 'Zuerst *das Wichtigste*',

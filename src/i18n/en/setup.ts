@@ -10,7 +10,12 @@ export const setup = {
     startup: 'Find investors and corporates for your next round.',
     investor: 'See startups that fit your thesis and ticket size.',
     corporate: 'Find startups to pilot with, buy from or invest in.',
-    accountMenu: 'Account',
+  },
+  account: {
+    logOut: 'Log out',
+    logOutTitle: 'Log out?',
+    logOutMessage: 'Your unfinished profile will be erased from this phone.',
+    delete: 'Delete account',
   },
   basics: {
     title: 'Start with *the basics*',

@@ -6,8 +6,6 @@ import { parseAmount, toAmountEur } from '../parseAmount';
 
 type Message = string | undefined;
 
-/** Control characters other than tab, line feed and carriage return. */
-const CONTROL_CHARACTER = /[^\t\n\r -~\u00a0-\uffff]/;
 const EMAIL_ADDRESS = /^[^\s@,;<>]+@([^\s@.,;<>]+\.)+[^\s@.,;<>]{2,}$/;
 const WEBSITE = /^(https?:\/\/)?([^\s/?#@:.,]+\.)+[^\s/?#@:.,\d][^\s/?#@:.,]+(:\d+)?([/?#]\S*)?$/i;
 
@@ -36,7 +34,8 @@ export function validateText(
   if (length > maxLength) {
     return i18n.t('validation.maxLength', { maxLength });
   }
-  return CONTROL_CHARACTER.test(text) ? i18n.t('validation.field.invalid_character') : undefined;
+  // PostgreSQL cannot store U+0000.
+  return text.includes('\u0000') ? i18n.t('validation.field.invalid_character') : undefined;
 }
 
 export function validateEmail(text: string): Message {
