@@ -58,7 +58,7 @@ test('drag and match', async ({ page, device, backend, t, capture }) => {
   await investor.swipeOn(startup, 'like');
   await openDeck({ page, device, t }, startup);
 
-  await device.startDrag(getTopCard(page), { x: 130, y: -10 });
+  await device.startDrag(getTopCard(page), { x: 150, y: -10 });
   await capture('discover-dragging');
 
   await page.mouse.up();

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../components/ToastHost';
-import { toApiFailure } from '../store';
+import { getFailureMessage } from './failureMessage';
 
 /** Returns a `catch` handler that names the cause of a failed call in a toast. */
 export function useFailureToast(): (error: unknown) => void {
   const { t } = useTranslation();
   return error => {
-    const failure = toApiFailure(error);
-    if (failure.kind !== 'cancelled') {
-      showToast('error', t(`errors.${failure.kind === 'refused' ? failure.code : failure.kind}`));
+    const message = getFailureMessage(t, error);
+    if (message) {
+      showToast('error', message);
     }
   };
 }

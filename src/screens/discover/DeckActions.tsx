@@ -65,7 +65,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 22,
     paddingTop: 18,
-    paddingBottom: 10,
+    paddingBottom: 12,
   },
   likeButton: { boxShadow: shadows.primary },
 });

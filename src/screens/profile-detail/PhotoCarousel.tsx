@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable';
 import { createThemedStyles, radii } from '../../theme';
 import { PhotoPager } from './PhotoPager';
 import { PhotoViewer } from './PhotoViewer';
+import { StatusBarScrim } from './StatusBarScrim';
 
 type Props = {
   profile: Profile;
@@ -39,6 +40,7 @@ export function PhotoCarousel({ profile, height }: Props) {
           </Touchable>
         )}
       />
+      <StatusBarScrim />
       {photoUrls.length > 1 && (
         <View aria-hidden style={styles.dots}>
           {photoUrls.map((_, index) => (

@@ -30,7 +30,7 @@ type Props = {
   onSwipe?: (decision: SwipeDecision) => void;
 };
 
-const PHOTO_HEIGHT_RATIO = 0.36;
+const PHOTO_HEIGHT_RATIO = 0.34;
 
 export function ProfileView({ ownProfile, suggestion, onBack, onReport, onSwipe }: Props) {
   const { t } = useTranslation();
