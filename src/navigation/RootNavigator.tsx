@@ -8,6 +8,7 @@ import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { ChatScreen } from '../screens/chat/ChatScreen';
 import { LikesScreen } from '../screens/likes/LikesScreen';
 import { MatchNotice } from '../screens/overlays/MatchNotice';
 import { ProfileDetailScreen } from '../screens/profile-detail/ProfileDetailScreen';
@@ -73,6 +74,11 @@ export function RootNavigator({ renderWelcomeFooter }: Props) {
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
             <Stack.Screen name="Likes" component={LikesScreen} />
+            <Stack.Screen
+              name="Chat"
+              component={ChatScreen}
+              getId={({ params }) => params.matchId}
+            />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           </Stack.Group>
         )}

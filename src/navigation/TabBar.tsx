@@ -20,8 +20,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const matchBadgeCount = useAppSelector(selectMatchBadgeCount);
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 6, 0) }]}>
-      {state.routeNames.map((routeName, index) => {
-        const tabName = routeName as keyof TabParamList;
+      {state.routes.map((route, index) => {
+        const tabName = route.name as keyof TabParamList;
         const name = t(`tabs.${tabName}`);
         const count = tabName === 'Matches' ? matchBadgeCount : 0;
         const isSelected = index === state.index;
@@ -32,7 +32,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             role="tab"
             label={count > 0 ? t('tabs.withBadge', { name, count }) : name}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(tabName)}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+              navigation.navigate(tabName);
+            }}
             style={styles.tab}
           >
             <View>

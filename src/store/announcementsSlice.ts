@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Match } from '../api/generated/schema';
 import type { MatchNotice } from '../services/types';
+import { chatOpened } from './chatsSlice';
 import { matchEnded } from './events';
 import { getMatchId } from './matchRules';
 import type { RootState } from './rootReducer';
@@ -38,23 +39,24 @@ function queueCelebration(state: AnnouncementsState, matchId: string) {
   }
 }
 
+function removeAnnouncement(state: AnnouncementsState, matchId: string) {
+  state.celebrationMatchIds = state.celebrationMatchIds.filter(id => id !== matchId);
+  state.notices = state.notices.filter(notice => notice.matchId !== matchId);
+}
+
 export const announcementsSlice = createSlice({
   name: 'announcements',
   initialState,
   reducers: {
     celebrationQueued: (state, action: PayloadAction<string>) =>
       queueCelebration(state, action.payload),
-    celebrationRemoved(state, action: PayloadAction<string>) {
-      state.celebrationMatchIds = state.celebrationMatchIds.filter(id => id !== action.payload);
-    },
     noticeQueued(state, action: PayloadAction<MatchNotice>) {
       if (recordAnnouncement(state, action.payload.matchId)) {
         state.notices.push(action.payload);
       }
     },
-    noticeDismissed(state, action: PayloadAction<string>) {
-      state.notices = state.notices.filter(({ matchId }) => matchId !== action.payload);
-    },
+    announcementDismissed: (state, action: PayloadAction<string>) =>
+      removeAnnouncement(state, action.payload),
   },
   extraReducers: builder =>
     builder
@@ -63,13 +65,12 @@ export const announcementsSlice = createSlice({
           queueCelebration(state, match.id);
         }
       })
-      .addCase(matchEnded, (state, action) => {
-        state.notices = state.notices.filter(({ matchId }) => matchId !== action.payload.matchId);
-      }),
+      .addCase(chatOpened, (state, action) => removeAnnouncement(state, action.payload))
+      .addCase(matchEnded, (state, action) => removeAnnouncement(state, action.payload.matchId)),
 });
 
-const { celebrationQueued, celebrationRemoved, noticeQueued } = announcementsSlice.actions;
-export const { noticeDismissed } = announcementsSlice.actions;
+const { celebrationQueued, noticeQueued } = announcementsSlice.actions;
+export const { announcementDismissed } = announcementsSlice.actions;
 
 function selectIsLikeQueued({ writeQueue, session: { userId } }: RootState, matchId: string) {
   return writeQueue.writes.some(
@@ -101,7 +102,7 @@ export function celebrationDismissed(): AppThunk {
   return (dispatch, getState) => {
     const match = selectCelebratedMatch(getState());
     if (match) {
-      dispatch(celebrationRemoved(match.id));
+      dispatch(announcementDismissed(match.id));
     }
   };
 }

@@ -11,7 +11,7 @@ export {
 } from './accountSlice';
 export {
   celebrationDismissed,
-  noticeDismissed,
+  announcementDismissed,
   selectCelebratedMatch,
   selectMatchNotice,
 } from './announcementsSlice';

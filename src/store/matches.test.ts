@@ -13,7 +13,7 @@ import {
   loadMatches,
   loadMoreMatches,
   markMatchSeen,
-  noticeDismissed,
+  announcementDismissed,
   searchMatches,
   selectCelebratedMatch,
   selectFoundMatches,
@@ -204,7 +204,7 @@ describe('announcements', () => {
   test('a notice is not repeated after a restart', async () => {
     const firstApp = await startWithMatches([]);
     sendFrame(firstApp, 'match.new', NEW_MATCH);
-    firstApp.store.dispatch(noticeDismissed(MATCH_ID));
+    firstApp.store.dispatch(announcementDismissed(MATCH_ID));
     const app = await restartApp(firstApp);
 
     sendFrame(app, 'match.new', NEW_MATCH);

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet } from 'react-native';
 import type { Match } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
-import { showToast } from '../../components/ToastHost';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import {
   loadInboundLikes,
   loadMatches,
@@ -26,6 +26,7 @@ export function MatchList() {
   const { t } = useTranslation();
   const colors = useColors();
   const dispatch = useAppDispatch();
+  const showFailure = useFailureToast();
   const matches = useAppSelector(selectListedMatches);
   const newMatches = useMemo(() => matches.filter(isNewMatch), [matches]);
   const conversations = useMemo(() => matches.filter(match => !isNewMatch(match)), [matches]);
@@ -34,14 +35,10 @@ export function MatchList() {
   async function refreshMatches() {
     setIsRefreshing(true);
     void dispatch(loadInboundLikes({ isBlocking: false }));
-    const result = await dispatch(loadMatches({ isBlocking: false, restartsPaging: true }));
+    await dispatch(loadMatches({ isBlocking: false, restartsPaging: true }))
+      .unwrap()
+      .catch(showFailure);
     setIsRefreshing(false);
-    if (loadMatches.rejected.match(result)) {
-      showToast(
-        'error',
-        t(result.error.kind === 'offline' ? 'errors.offline' : 'errors.unavailable'),
-      );
-    }
   }
 
   const loadNextPage = () => dispatch(loadMoreMatches());

@@ -18,6 +18,7 @@ import {
   useAppSelector,
 } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
+import { MatchCelebration } from '../discover/MatchCelebration';
 import { ConnectedOfflineBanner } from '../overlays';
 import { LikesEntry } from './LikesEntry';
 import { MatchesSkeleton } from './MatchesSkeleton';
@@ -84,6 +85,7 @@ export function MatchesScreen() {
         </View>
       )}
       {renderContent()}
+      <MatchCelebration />
     </Screen>
   );
 }

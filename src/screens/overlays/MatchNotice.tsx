@@ -1,7 +1,12 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/ToastHost';
-import { noticeDismissed, selectMatchNotice, useAppDispatch, useAppSelector } from '../../store';
+import {
+  announcementDismissed,
+  selectMatchNotice,
+  useAppDispatch,
+  useAppSelector,
+} from '../../store';
 
 type Props = {
   onOpenChat: (matchId: string) => void;
@@ -23,7 +28,10 @@ export function MatchNotice({ onOpenChat }: Props) {
   useEffect(() => {
     if (notice) {
       showNotice(notice.matchId, notice.partnerName);
-      const timer = setTimeout(() => dispatch(noticeDismissed(notice.matchId)), NOTICE_INTERVAL_MS);
+      const timer = setTimeout(
+        () => dispatch(announcementDismissed(notice.matchId)),
+        NOTICE_INTERVAL_MS,
+      );
       return () => clearTimeout(timer);
     }
   }, [dispatch, notice]);
