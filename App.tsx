@@ -8,6 +8,7 @@ import { ToastHost } from './src/components/ToastHost';
 import { i18n } from './src/i18n';
 import { RootNavigator, type WelcomeFooterRenderer } from './src/navigation/RootNavigator';
 import { WaitingDialog } from './src/screens/overlays/WaitingDialog';
+import { RecoveryBoundary } from './src/screens/recovery/RecoveryBoundary';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 import { createAppStore, selectLanguage, useAppSelector } from './src/store';
@@ -29,9 +30,11 @@ export function App({ services, renderWelcomeFooter }: Props) {
             <KeyboardProvider>
               <LanguageBinding />
               <StatusBar barStyle={isDarkScheme ? 'light-content' : 'dark-content'} />
-              <RootNavigator renderWelcomeFooter={renderWelcomeFooter} />
-              <ToastHost />
-              <WaitingDialog />
+              <RecoveryBoundary>
+                <RootNavigator renderWelcomeFooter={renderWelcomeFooter} />
+                <ToastHost />
+                <WaitingDialog />
+              </RecoveryBoundary>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

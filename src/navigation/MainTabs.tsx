@@ -1,6 +1,7 @@
 import { type BottomTabBarProps, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { MatchesScreen } from '../screens/matches/MatchesScreen';
+import { MeScreen } from '../screens/me/MeScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
 
@@ -15,6 +16,7 @@ export function MainTabs() {
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Discover" component={DiscoverScreen} />
       <Tab.Screen name="Matches" component={MatchesScreen} />
+      <Tab.Screen name="Me" component={MeScreen} />
     </Tab.Navigator>
   );
 }

@@ -9,7 +9,12 @@ import { ResetPasswordScreen } from '../screens/auth/ResetPasswordScreen';
 import { SignUpScreen } from '../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { ChatScreen } from '../screens/chat/ChatScreen';
+import { LegalScreen } from '../screens/legal/LegalScreen';
 import { LikesScreen } from '../screens/likes/LikesScreen';
+import { ChangePasswordScreen } from '../screens/me/ChangePasswordScreen';
+import { CreditsScreen } from '../screens/me/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/me/DeleteAccountScreen';
+import { VerifyEmailScreen } from '../screens/me/VerifyEmailScreen';
 import { MatchNotice } from '../screens/overlays/MatchNotice';
 import { ProfileDetailScreen } from '../screens/profile-detail/ProfileDetailScreen';
 import { SessionLoadScreen } from '../screens/session/SessionLoadScreen';
@@ -79,9 +84,18 @@ export function RootNavigator({ renderWelcomeFooter }: Props) {
               component={ChatScreen}
               getId={({ params }) => params.matchId}
             />
+            <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+            <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+            <Stack.Screen name="Credits" component={CreditsScreen} />
             <Stack.Screen name="EditProfile" component={EditProfileScreen} />
           </Stack.Group>
         )}
+
+        {/* The key closes these screens when the phase changes. */}
+        <Stack.Group navigationKey={phase}>
+          <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          <Stack.Screen name="Legal" component={LegalScreen} />
+        </Stack.Group>
       </Stack.Navigator>
       {phase === 'ready' && (
         <MatchNotice onOpenChat={matchId => navigationRef.navigate('Chat', { matchId })} />

@@ -24,7 +24,11 @@ export type RootStackParamList = {
   Chat: { matchId: string };
   EditProfile: undefined;
 
+  ChangePassword: undefined;
+  VerifyEmail: undefined;
+  Credits: undefined;
   DeleteAccount: undefined;
+
   Legal: { document: 'terms' | 'privacy' };
 };
 
