@@ -39,6 +39,8 @@ sql:
             go_type: roundmate/server/internal/domain.SwipeDecision
           - column: reports.reason
             go_type: roundmate/server/internal/domain.ReportReason
+          - column: mail_codes.purpose
+            go_type: roundmate/server/internal/domain.MailCodePurpose
           - column: outbox.kind
             go_type: roundmate/server/internal/domain.JobKind
           - column: profiles.industries

@@ -52,6 +52,7 @@ func run() error {
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error { return listenAndServe(ctx, "HTTP_ADDR", settings.HTTPAddress, application.Serve) })
+	group.Go(func() error { return application.RunJobs(ctx) })
 	if settings.MetricsAddress != "" {
 		group.Go(func() error {
 			return listenAndServe(ctx, "METRICS_ADDR", settings.MetricsAddress, application.ServeMetrics)

@@ -3,6 +3,7 @@ package app
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"log/slog"
 	"net/http"
@@ -17,8 +18,12 @@ import (
 	"roundmate/server/internal/config"
 	"roundmate/server/internal/database"
 	"roundmate/server/internal/httpapi"
+	"roundmate/server/internal/jobs"
+	"roundmate/server/internal/mail"
 	"roundmate/server/internal/media"
+	"roundmate/server/internal/push"
 	"roundmate/server/internal/ratelimit"
+	"roundmate/server/internal/realtime"
 	"roundmate/server/internal/service"
 	"roundmate/server/internal/token"
 )
@@ -41,6 +46,10 @@ type App struct {
 	pool           *pgxpool.Pool
 	redis          *redis.Client
 	router         http.Handler
+	hub            *realtime.Hub
+	fanout         *realtime.Fanout
+	sockets        *realtime.Handler
+	jobs           *jobs.Runner
 	isShuttingDown atomic.Bool
 }
 
@@ -54,13 +63,20 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
+	pushSender, mailSender, err := newSenders(settings)
+	if err != nil {
+		return nil, err
+	}
 	pool, err := database.Open(ctx, settings.DatabaseURL, settings.DatabaseMaxConnections, dependencies.QueryTracer)
 	if err != nil {
 		return nil, err
 	}
-	app := &App{Registry: newRegistry(pool), logger: dependencies.Logger, pool: pool, redis: redis.NewClient(redisOptions)}
+	hub := realtime.NewHub()
+	app := &App{Registry: newRegistry(pool, hub), logger: dependencies.Logger, pool: pool, redis: redis.NewClient(redisOptions), hub: hub}
 	// The database name keeps deployments apart that share one Redis.
 	redisNamespace := "roundmate:" + pool.Config().ConnConfig.Database
+	app.fanout = realtime.NewFanout(hub, app.redis, redisNamespace, app.logger)
+	jobSignal := jobs.NewSignal()
 
 	app.Service = service.New(service.Dependencies{
 		Pool:       pool,
@@ -69,20 +85,27 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		Signer:     token.NewSigner(settings.JWTSecret),
 		Limiter:    ratelimit.New(app.redis, redisNamespace, app.logger),
 		MediaStore: mediaStore,
-		Events:     pendingRealtime{},
-		Jobs:       pendingRealtime{},
+		Events:     app.fanout,
+		Jobs:       jobSignal,
+		PushSender: pushSender,
+		MailSender: mailSender,
 		Settings: service.Settings{
 			PasswordCost:           dependencies.PasswordCost,
 			AccessTokenLifetime:    settings.AccessTokenLifetime,
 			AuthRateLimitPerMinute: settings.AuthRateLimitPerMinute,
 		},
 	})
+	app.sockets = realtime.NewHandler(hub, app.Service, dependencies.Clock, app.logger)
+	app.jobs = &jobs.Runner{
+		Service: app.Service, Redis: app.redis, Queue: redisNamespace, Signal: jobSignal, Clock: dependencies.Clock, Logger: app.logger,
+	}
 	app.router, err = httpapi.NewRouter(httpapi.Options{
 		Service:        app.Service,
 		Logger:         app.logger,
 		Metrics:        app.Registry,
 		TrustedProxies: settings.TrustedProxies,
 		IsShuttingDown: app.isShuttingDown.Load,
+		OpenSocket:     app.sockets.OpenSocket,
 	})
 	if err != nil {
 		app.Close()
@@ -95,6 +118,18 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 func (a *App) Close() {
 	_ = a.redis.Close()
 	a.pool.Close()
+}
+
+// newSenders returns nil for a sender whose address is not set.
+func newSenders(settings config.Config) (pushSender service.PushSender, mailSender service.MailSender, err error) {
+	var pushErr, mailErr error
+	if settings.PushGatewayURL != "" {
+		pushSender, pushErr = push.NewGateway(settings.PushGatewayURL)
+	}
+	if settings.SMTPURL != "" {
+		mailSender, mailErr = mail.NewSender(settings.SMTPURL, settings.MailFrom)
+	}
+	return pushSender, mailSender, errors.Join(pushErr, mailErr)
 }
 
 // parseRedisURL returns options under which a command fails at once while Redis is down.

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+	"golang.org/x/sync/errgroup"
 
 	"roundmate/server/internal/httpapi"
 )
@@ -20,10 +21,27 @@ const (
 	headerMaxBytes    = 16 << 10
 )
 
-// Serve serves the API until ctx ends, and then waits for the requests in progress.
+// Serve serves the API until ctx ends, and then waits for the requests in progress and
+// closes the sockets.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	context.AfterFunc(ctx, func() { a.isShuttingDown.Store(true) })
-	return a.serveHTTP(ctx, listener, a.router)
+	stopFanout := a.fanout.Start(ctx)
+	// The fan-out stops last, so that it publishes the events of the last requests and frames.
+	defer stopFanout()
+	defer a.hub.Close()
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.serveHTTP(ctx, listener, a.router) })
+	group.Go(func() error {
+		a.sockets.WatchSessions(ctx)
+		return nil
+	})
+	return group.Wait()
+}
+
+// RunJobs runs the jobs of the outbox and the periodic cleanup until ctx ends.
+func (a *App) RunJobs(ctx context.Context) error {
+	return a.jobs.Run(ctx)
 }
 
 // ServeMetrics serves GET /metrics until ctx ends.

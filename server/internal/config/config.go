@@ -27,6 +27,7 @@ type Config struct {
 	AccessTokenLifetime    time.Duration `env:"ACCESS_TOKEN_LIFETIME" envDefault:"15m"`
 	LogLevel               slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 	SMTPURL                string        `env:"SMTP_URL"`
+	MailFrom               string        `env:"MAIL_FROM" envDefault:"Roundmate <no-reply@localhost>"`
 	PushGatewayURL         string        `env:"PUSH_GATEWAY_URL"`
 }
 

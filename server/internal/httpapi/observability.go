@@ -66,8 +66,8 @@ func measureRequests(registerer prometheus.Registerer) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		startedAt := time.Now()
 		c.Next()
-		// An unknown route can have any method, and the duration of /ws is that of the connection.
-		if route := c.FullPath(); route != "" && route != "/ws" {
+		// An unknown route can have any method.
+		if route := c.FullPath(); route != "" {
 			durations.WithLabelValues(c.Request.Method, route, strconv.Itoa(c.Writer.Status())).
 				Observe(time.Since(startedAt).Seconds())
 		}

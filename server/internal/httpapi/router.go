@@ -22,8 +22,8 @@ type Options struct {
 	TrustedProxies []string
 	// IsShuttingDown makes the readiness probe fail.
 	IsShuttingDown func() bool
-	// OpenSocket serves an authenticated GET /ws.
-	OpenSocket func(http.ResponseWriter, *http.Request, domain.Principal)
+	// OpenSocket serves an authenticated GET /ws. It writes no response if it returns an error.
+	OpenSocket func(http.ResponseWriter, *http.Request, domain.Principal) error
 }
 
 // handlers implements the generated interface, with one file per resource.
@@ -55,7 +55,12 @@ func NewRouter(options Options) (http.Handler, error) {
 	router.NoRoute(func(c *gin.Context) { writeError(c, domain.ErrNotFound) })
 
 	authenticated := router.Group("", authenticate(options.Service, operations))
-	authenticated.GET("/ws", func(c *gin.Context) { options.OpenSocket(c.Writer, c.Request, getPrincipal(c)) })
+	authenticated.GET("/ws", func(c *gin.Context) {
+		c.Status(http.StatusSwitchingProtocols) // For the log: the upgrade bypasses c.Writer.
+		if err := options.OpenSocket(c.Writer, c.Request, getPrincipal(c)); err != nil {
+			writeError(c, err)
+		}
+	})
 
 	strictHandler := api.NewStrictHandlerWithOptions(
 		&handlers{service: options.Service, isShuttingDown: options.IsShuttingDown},

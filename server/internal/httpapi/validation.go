@@ -22,12 +22,13 @@ type normalizer interface {
 // bodyNormalizers holds the field rules by operationId. A request that violates the schema never
 // reaches its service, so they run here to complete the list of invalid fields.
 var bodyNormalizers = map[string]func() normalizer{
-	"signUp":         func() normalizer { return &domain.SignUpInput{} },
-	"changePassword": func() normalizer { return &domain.PasswordChange{} },
-	"putDeviceToken": func() normalizer { return &domain.DeviceTokenInput{} },
-	"putProfile":     func() normalizer { return &domain.ProfileInput{} },
-	"createReport":   func() normalizer { return &domain.ReportInput{} },
-	"putFilter":      func() normalizer { return &domain.FilterInput{} },
+	"signUp":               func() normalizer { return &domain.SignUpInput{} },
+	"changePassword":       func() normalizer { return &domain.PasswordChange{} },
+	"confirmPasswordReset": func() normalizer { return &domain.PasswordResetConfirmation{} },
+	"putDeviceToken":       func() normalizer { return &domain.DeviceTokenInput{} },
+	"putProfile":           func() normalizer { return &domain.ProfileInput{} },
+	"createReport":         func() normalizer { return &domain.ReportInput{} },
+	"putFilter":            func() normalizer { return &domain.FilterInput{} },
 }
 
 var schemaOptions = []openapi3.SchemaValidationOption{

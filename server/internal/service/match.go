@@ -56,16 +56,20 @@ func (s *Service) GetMatch(ctx context.Context, userID uuid.UUID, matchID string
 // MarkMatchSeen records that userID has opened a match, and tells the member's other devices.
 func (s *Service) MarkMatchSeen(ctx context.Context, userID uuid.UUID, matchID string) error {
 	return s.inTransaction(ctx, func(tx *transaction) error {
-		changedCount, err := tx.MarkMatchSeen(ctx, database.MarkMatchSeenParams{MatchID: matchID, ProfileID: userID})
-		if err != nil {
-			return err
-		}
-		match, err := loadMatch(ctx, tx.Queries, userID, matchID)
-		if changedCount > 0 {
-			tx.publish(domain.Event{Type: domain.EventMatchUpdated, RecipientID: userID, Data: match})
-		}
-		return err
+		return tx.markMatchOpened(ctx, userID, matchID)
 	})
+}
+
+func (tx *transaction) markMatchOpened(ctx context.Context, userID uuid.UUID, matchID string) error {
+	changedCount, err := tx.MarkMatchSeen(ctx, database.MarkMatchSeenParams{MatchID: matchID, ProfileID: userID})
+	if err != nil {
+		return err
+	}
+	match, err := loadMatch(ctx, tx.Queries, userID, matchID)
+	if changedCount > 0 {
+		tx.publish(domain.Event{Type: domain.EventMatchUpdated, RecipientID: userID, Data: match})
+	}
+	return err
 }
 
 // Unmatch ends a match of userID permanently. It succeeds if the match has already ended.

@@ -59,6 +59,9 @@ type Dependencies struct {
 	MediaStore MediaStore
 	Events     EventPublisher
 	Jobs       JobNotifier
+	// PushSender and MailSender are nil when the operator has not configured them.
+	PushSender PushSender
+	MailSender MailSender
 	Settings   Settings
 }
 
@@ -73,6 +76,8 @@ type Service struct {
 	mediaStore MediaStore
 	events     EventPublisher
 	jobs       JobNotifier
+	pushSender PushSender
+	mailSender MailSender
 	settings   Settings
 }
 
@@ -88,6 +93,8 @@ func New(dependencies Dependencies) *Service {
 		mediaStore: dependencies.MediaStore,
 		events:     dependencies.Events,
 		jobs:       dependencies.Jobs,
+		pushSender: dependencies.PushSender,
+		mailSender: dependencies.MailSender,
 		settings:   dependencies.Settings,
 	}
 }

@@ -35,6 +35,11 @@ func (s *Service) CheckSession(ctx context.Context, sessionID uuid.UUID) error {
 	return err
 }
 
+// ListInactiveSessions returns those of sessionIDs that CheckSession refuses.
+func (s *Service) ListInactiveSessions(ctx context.Context, sessionIDs []uuid.UUID) ([]uuid.UUID, error) {
+	return s.queries.ListInactiveSessionIDs(ctx, sessionIDs)
+}
+
 // RefreshSession issues new tokens. A refresh token stays valid until one of its successors is
 // used, so that a client can repeat a request whose response was lost. Use after that means that
 // two parties hold the session's tokens, and ends the session.

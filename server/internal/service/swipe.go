@@ -87,8 +87,7 @@ func (tx *transaction) createMatchIfMutual(ctx context.Context, firstID, secondI
 	}
 	memberIDs := []uuid.UUID{firstID, secondID}
 	for _, memberID := range memberIDs {
-		payload := domain.NotifyMatchPayload{MatchID: matchID, RecipientID: memberID}
-		if err := tx.addJob(ctx, domain.JobNotifyMatch, payload, tx.now); err != nil {
+		if err := tx.addNotificationJobs(ctx, domain.Activity{MatchID: matchID, RecipientID: memberID}); err != nil {
 			return err
 		}
 	}

@@ -25,11 +25,18 @@ type transaction struct {
 // inTransaction commits if work returns nil, and then publishes the events and starts the jobs.
 func (s *Service) inTransaction(ctx context.Context, work func(tx *transaction) error) error {
 	tx := &transaction{now: s.now()}
+	isCommitting := false
 	err := pgx.BeginFunc(ctx, s.pool, func(connection pgx.Tx) error {
 		tx.Queries = s.queries.WithTx(connection)
-		return work(tx)
+		err := work(tx)
+		isCommitting = err == nil
+		return err
 	})
 	if err != nil {
+		if isCommitting {
+			// The commit may have succeeded with only its confirmation lost.
+			s.events.Publish(context.WithoutCancel(ctx), buildResynchronizeEvents(tx.events)...)
+		}
 		return err
 	}
 	if len(tx.events) > 0 {
@@ -40,6 +47,14 @@ func (s *Service) inTransaction(ctx context.Context, work func(tx *transaction) 
 		s.jobs.Wake()
 	}
 	return nil
+}
+
+func buildResynchronizeEvents(uncertain []domain.Event) []domain.Event {
+	events := make([]domain.Event, len(uncertain))
+	for index, event := range uncertain {
+		events[index] = domain.Event{Type: domain.EventResynchronize, RecipientID: event.RecipientID}
+	}
+	return events
 }
 
 // publish delivers events after the commit.

@@ -8,3 +8,4 @@ CREATE TABLE outbox (
     enqueued_at   timestamptz,
     attempt_count integer NOT NULL DEFAULT 0
 );
+CREATE INDEX outbox_run_at ON outbox (run_at);

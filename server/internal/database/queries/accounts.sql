@@ -45,6 +45,10 @@ WITH erased_profile AS (
     DELETE FROM filters WHERE filters.owner_id = @account_id
 ), deleted_memberships AS (
     DELETE FROM memberships WHERE memberships.profile_id = @account_id
+), deleted_mail_codes AS (
+    DELETE FROM mail_codes WHERE mail_codes.account_id = @account_id
+), deleted_activity_mails AS (
+    DELETE FROM activity_mails WHERE activity_mails.account_id = @account_id
 ), deleted_join_attempts AS (
     DELETE FROM failed_join_attempts WHERE failed_join_attempts.account_id = @account_id
 )

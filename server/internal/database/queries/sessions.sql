@@ -46,3 +46,10 @@ DELETE FROM device_tokens WHERE session_id = @session_id OR push_token = sqlc.na
 -- name: CreateDeviceToken :execrows
 INSERT INTO device_tokens (session_id, push_token, platform)
 SELECT id, @push_token, @platform FROM sessions WHERE sessions.id = @session_id FOR KEY SHARE;
+
+-- name: ListInactiveSessionIDs :many
+SELECT unnest(@ids::uuid[])::uuid AS id
+EXCEPT
+SELECT sessions.id FROM sessions
+JOIN accounts ON accounts.id = sessions.account_id
+WHERE sessions.id = ANY(@ids::uuid[]) AND accounts.suspended_at IS NULL;
