@@ -1,4 +1,7 @@
+const path = require('node:path');
 const { checkReleaseSettings, createBuildConfig, readEnvironment } = require('./buildConfig');
+
+const ENTRY_POINTS = ['index.js', 'dev/index.js'].map(file => path.join(__dirname, file));
 
 module.exports = api => {
   const environment = readEnvironment();
@@ -9,9 +12,12 @@ module.exports = api => {
 
   return {
     presets: ['module:@react-native/babel-preset'],
-    plugins: [
-      ['transform-define', { BUILD_CONFIG: createBuildConfig(environment, platform) }],
-      'react-native-worklets/plugin',
+    plugins: ['react-native-worklets/plugin'],
+    overrides: [
+      {
+        test: filename => ENTRY_POINTS.includes(filename),
+        plugins: [['transform-define', { BUILD_CONFIG: createBuildConfig(environment, platform) }]],
+      },
     ],
   };
 };
