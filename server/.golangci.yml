@@ -25,11 +25,13 @@ linters:
     - usestdlibvars
   exclusions:
     presets: [std-error-handling]
+    rules:
+      # The client runs on any goroutine, where require must not stop the test.
+      - { path: internal/apitest/client.go, linters: [testifylint], text: require-error }
   settings:
     exhaustive:
       # A map of an enumeration, such as the error-to-status table, must list every value.
-      check: [switch, map]
-      explicit-exhaustive-map: true
+      check: [switch, mapliteral]
       default-signifies-exhaustive: true
     # Imports point one way: cmd → app → httpapi, realtime, jobs → service → database → domain.
     depguard:

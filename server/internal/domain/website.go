@@ -1,13 +1,21 @@
 package domain
 
 import (
+	_ "embed"
 	"net"
 	"net/url"
+	"slices"
 	"strings"
 
 	"golang.org/x/net/idna"
 	"golang.org/x/net/publicsuffix"
 )
+
+//go:embed mail_providers.gen.txt
+var mailProviderFile string
+
+// mailProviders is sorted. The first line of the file is a comment.
+var mailProviders = strings.Split(strings.TrimSpace(mailProviderFile), "\n")[1:]
 
 // cleanWebsite turns a typed address into an http or https URL with a lower-case host.
 func (f FieldErrors) cleanWebsite(path string, value **string) {
@@ -40,10 +48,16 @@ func FindVerifiedDomain(website, verifiedEmail string) *string {
 		return nil
 	}
 	name := findRegistrableDomain(parsed.Hostname())
-	if name == "" || name != findRegistrableDomain(getEmailHost(verifiedEmail)) {
+	emailHost := getEmailHost(verifiedEmail)
+	if name == "" || name != findRegistrableDomain(emailHost) || isMailProvider(name) || isMailProvider(emailHost) {
 		return nil
 	}
 	return &name
+}
+
+func isMailProvider(host string) bool {
+	_, isListed := slices.BinarySearch(mailProviders, host)
+	return isListed
 }
 
 // findRegistrableDomain returns the public suffix of host plus one label, or "" if there is none.

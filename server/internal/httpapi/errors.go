@@ -13,7 +13,6 @@ import (
 	"roundmate/server/internal/service"
 )
 
-//exhaustive:enforce
 var statusByErrorCode = map[domain.ErrorCode]int{
 	domain.ErrorCodeValidationFailed:        http.StatusBadRequest,
 	domain.ErrorCodeInvalidCode:             http.StatusBadRequest,

@@ -12,7 +12,7 @@ import (
 
 const (
 	requestTimeout = 15 * time.Second
-	// An upload or a download of 1 MB succeeds down to 70 kbit/s.
+	// TransferTimeout lets an upload or a download of 1 MB succeed down to 70 kbit/s.
 	TransferTimeout = 2 * time.Minute
 
 	// The longest valid profile has 60 KB when every character is an escaped surrogate pair.
