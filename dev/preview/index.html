@@ -20,17 +20,7 @@
     </template>
 
     <template id="system-bars">
-      <div class="status-bar" aria-hidden="true">
-        <span>9:41</span>
-        <svg width="46" height="14" viewBox="0 0 46 14" fill="none" stroke="currentColor">
-          <g stroke-width="1.6" stroke-linecap="round">
-            <path d="M1 4.6a10.6 10.6 0 0 1 14 0M3.6 7.6a6.7 6.7 0 0 1 8.8 0" />
-            <path d="M6.1 10.4a2.9 2.9 0 0 1 3.8 0M8 12.8h.01M45 5.5v3" />
-          </g>
-          <rect x="22.5" y="1.5" width="20" height="11" rx="3.2" />
-          <rect x="24.7" y="3.7" width="15.6" height="6.6" rx="1.3" fill="currentColor" />
-        </svg>
-      </div>
+      <div class="status-bar"></div>
       <div class="home-indicator"></div>
     </template>
 

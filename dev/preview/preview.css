@@ -98,22 +98,20 @@ textarea {
   position: fixed;
   z-index: 100000;
   pointer-events: none;
+  /* Black on a light backdrop and white on a dark one. react-native-web ignores <StatusBar>. */
+  backdrop-filter: blur(40px) grayscale(1) brightness(0.75) invert(1) contrast(100);
 }
 
 .status-bar {
-  inset: 0 0 auto;
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  box-sizing: border-box;
+  inset: 0 32px auto;
   height: var(--inset-top);
-  padding: calc(var(--inset-top) / 6) 32px 0;
-  font: 15px Outfit-SemiBold;
+  mask:
+    url('./statusClock.svg') left 60% no-repeat,
+    url('./statusIcons.svg') right 60% no-repeat;
 }
 
 .home-indicator {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
-  background: currentcolor;
 }

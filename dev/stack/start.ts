@@ -88,7 +88,9 @@ function printSummary(hasMetro: boolean): void {
     '',
     'Mails and pushes are printed here. Ctrl-C stops everything.',
   ];
-  console.log(`\nRoundmate is running.\n\n${lines.map(line => `  ${line}`).join('\n')}\n`);
+  console.log(
+    `\nRoundmate is running.\n\n${lines.map(line => `  ${line}`.trimEnd()).join('\n')}\n`,
+  );
 }
 
 async function startStack(): Promise<void> {
@@ -108,7 +110,7 @@ async function startStack(): Promise<void> {
   await createDatabaseIfMissing(databaseUrl);
   const { apiUrl, pushGatewayUrl } = await startBackend();
 
-  console.log('Checking the sample data…');
+  console.log('Seeding the sample data, if it is missing…');
   await seedDatabase({ apiUrl, databaseUrl });
   await startPreview(apiUrl, pushGatewayUrl);
   printSummary(hasMetro);

@@ -25,7 +25,10 @@ async function waitForStableDom(page: Page): Promise<void> {
 }
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  // react-native-web removes the role of a Modal that lies under another one, and keeps aria-modal.
+  const coveredModals = '[aria-modal]:not([role])';
+  const axe = new AxeBuilder({ page }).exclude(coveredModals).setLegacyMode();
+  const { violations } = await axe.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}\n${node.failureSummary}`));
