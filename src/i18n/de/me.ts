@@ -30,7 +30,7 @@ export const me = {
   settings: {
     title: 'Einstellungen',
     pause: 'Sichtbarkeit pausieren',
-    pauseDescription: 'Karte ausblenden, weiter swipen und chatten',
+    pauseDescription: 'Karte in Vorschlägen ausblenden',
     notifications: 'Mitteilungen',
     notificationsDescription: 'Neue Matches und Nachrichten',
     notificationsDenied: 'Dein Handy blockiert Mitteilungen von Roundmate.',
@@ -82,9 +82,9 @@ export const me = {
   logOut: {
     title: 'Jetzt abmelden?',
     message_one:
-      '{{count}} Swipe, Nachricht oder andere Änderung wurde noch nicht gesendet und geht beim Abmelden verloren.',
+      '{{count}} Aktion, etwa ein Swipe oder eine Nachricht, wurde noch nicht gesendet und geht beim Abmelden verloren.',
     message_other:
-      '{{count}} Swipes, Nachrichten oder andere Änderungen wurden noch nicht gesendet und gehen beim Abmelden verloren.',
+      '{{count}} Aktionen, etwa Swipes oder Nachrichten, wurden noch nicht gesendet und gehen beim Abmelden verloren.',
     confirm: 'Trotzdem abmelden',
   },
   deleteAccount: {

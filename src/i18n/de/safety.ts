@@ -18,7 +18,7 @@ export const safety = {
   report: {
     action: 'Melden',
     description: 'Spam, Fälschung oder Missbrauch melden',
-    title: '{{name}} melden',
+    title: 'Profil melden',
     message:
       'Wir prüfen jede Meldung und sagen nicht, von wem sie kommt. Ihr seht einander nicht mehr, und ein Match endet.',
     reason: 'Grund',

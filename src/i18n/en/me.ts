@@ -30,7 +30,7 @@ export const me = {
   settings: {
     title: 'Settings',
     pause: 'Pause visibility',
-    pauseDescription: 'Hide your card, and keep swiping and chatting',
+    pauseDescription: 'Hide your card from suggestions',
     notifications: 'Notifications',
     notificationsDescription: 'New matches and messages',
     notificationsDenied: 'Your phone blocks notifications from Roundmate.',
@@ -82,9 +82,9 @@ export const me = {
   logOut: {
     title: 'Log out now?',
     message_one:
-      "{{count}} swipe, message or other change hasn't been sent yet. It is lost if you log out.",
+      "{{count}} action, such as a swipe or a message, hasn't been sent yet. It is lost if you log out.",
     message_other:
-      "{{count}} swipes, messages or other changes haven't been sent yet. They are lost if you log out.",
+      "{{count}} actions, such as swipes or messages, haven't been sent yet. They are lost if you log out.",
     confirm: 'Log out anyway',
   },
   deleteAccount: {

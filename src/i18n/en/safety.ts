@@ -18,7 +18,7 @@ export const safety = {
   report: {
     action: 'Report',
     description: 'Tell us about spam, a fake or abuse',
-    title: 'Report {{name}}',
+    title: 'Report this profile',
     message:
       "We review every report and don't say who made it. You won't see each other again, and any match ends.",
     reason: 'Reason',

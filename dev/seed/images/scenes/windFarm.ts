@@ -29,7 +29,7 @@ export const drawWindFarm: Scene = canvas => {
   const { random, tones } = canvas;
   const far = createRidge(canvas, 600, 20);
   const middle = createRidge(canvas, 655, 26);
-  const near = createRidge(canvas, 725, 28);
+  const near = createRidge(canvas, 735, 20);
   const nearest = createRidge(canvas, 800, 26);
   const mainX = random.getBetween(600, 680);
   return [
@@ -38,7 +38,7 @@ export const drawWindFarm: Scene = canvas => {
     drawRidge(far, FILLS.haze[0]),
     [430, 880].map(x => drawAt([x, middle(x), 0.62], drawTurbine(canvas))),
     drawRidge(middle, FILLS.haze[1]),
-    drawAt([mainX, near(mainX), 1.08], drawTurbine(canvas)),
+    drawAt([mainX, near(mainX) + 20, 1], drawTurbine(canvas)),
     drawGrove(canvas, near, drawPoplar(tones[2]), { from: 190, to: 340, count: 5, scale: 0.6 }),
     drawRidge(near, FILLS.haze[2]),
     drawRidge(nearest, tones[3]),
