@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import type { StyleProp, ViewStyle } from 'react-native';
 import { Tag } from './Tag';
 import { WrapRow } from './WrapRow';
 
@@ -8,19 +7,13 @@ type Props<Value> = {
   /** The viewer's own values. Shared values come first, in green. */
   ownValues: Value[];
   getLabel: (value: Value) => string;
-  style?: StyleProp<ViewStyle>;
 };
 
-export function OverlapTags<Value extends string>({
-  values,
-  ownValues,
-  getLabel,
-  style,
-}: Props<Value>) {
+export function OverlapTags<Value extends string>({ values, ownValues, getLabel }: Props<Value>) {
   const sharedValues = values.filter(value => ownValues.includes(value));
   const otherValues = values.filter(value => !ownValues.includes(value));
   return (
-    <WrapRow style={style}>
+    <WrapRow>
       {sharedValues.map(value => (
         <Tag key={value} tone="success" icon={Check} label={getLabel(value)} />
       ))}

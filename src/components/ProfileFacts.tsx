@@ -15,7 +15,8 @@ type Props = Pick<Suggestion, 'profile' | 'distanceKm'> & {
   isDense?: boolean;
 };
 
-type Fact = { label: string; value: string };
+/** Only a value that can wrap between words has a `flexShrink`. */
+type Fact = { label: string; value: string; flexShrink?: number };
 
 export function listProfileFacts(t: TFunction, { profile, distanceKm }: Props): Fact[] {
   const { startup, investor } = profile;
@@ -28,8 +29,8 @@ export function listProfileFacts(t: TFunction, { profile, distanceKm }: Props): 
   }
   if (investor) {
     facts.push(
-      { label: t('profile.facts.stages'), value: formatStages(t, investor.stages) },
-      { label: t('profile.facts.ticket'), value: formatTicketRange(t, investor) },
+      { label: t('profile.facts.stages'), value: formatStages(t, investor.stages), flexShrink: 3 },
+      { label: t('profile.facts.ticket'), value: formatTicketRange(t, investor), flexShrink: 1 },
     );
   }
   if (distanceKm !== null) {
@@ -44,19 +45,18 @@ export function ProfileFacts({ profile, distanceKm, isDense = false }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.row, isDense && styles.denseRow]}>
-      {listProfileFacts(t, { profile, distanceKm }).map(({ label, value }, index) => (
-        <View
-          key={label}
-          style={[styles.fact, index > 0 && styles.dividedFact, index === 2 && styles.distance]}
-        >
-          <AppText variant="small" color="textMuted" isCompact>
-            {label}
-          </AppText>
-          <AppText variant={isDense ? 'label' : 'bodyStrong'} isCompact>
-            {value}
-          </AppText>
-        </View>
-      ))}
+      {listProfileFacts(t, { profile, distanceKm }).map(
+        ({ label, value, flexShrink = 0 }, index) => (
+          <View key={label} style={[styles.fact, index > 0 && styles.dividedFact, { flexShrink }]}>
+            <AppText variant="small" color="textMuted" isCompact>
+              {label}
+            </AppText>
+            <AppText variant={isDense ? 'label' : 'bodyStrong'} isCompact>
+              {value}
+            </AppText>
+          </View>
+        ),
+      )}
     </View>
   );
 }
@@ -71,7 +71,6 @@ const useStyles = createThemedStyles(colors => ({
     borderColor: colors.divider,
   },
   denseRow: { paddingVertical: 6 },
-  fact: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  fact: { flexGrow: 1, gap: 1 },
   dividedFact: { paddingLeft: 10, borderLeftWidth: 1, borderColor: colors.divider },
-  distance: { flexShrink: 0 },
 }));

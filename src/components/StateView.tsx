@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radii, shadows } from '../theme';
+import { ScrollView, View } from 'react-native';
+import { createThemedStyles, radii, shadows, useIsShortScreen } from '../theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -12,12 +12,10 @@ type Props = {
   action?: { label: string; icon?: LucideIcon; onPress: () => void };
 };
 
-const MAX_ILLUSTRATION_SIZE = 220;
-
 /** An illustrated empty, error or offline state that fills its parent. */
 export function StateView({ icon, title, message, action }: Props) {
   const styles = useStyles();
-  const size = Math.min(useWindowDimensions().height * 0.26, MAX_ILLUSTRATION_SIZE);
+  const size = useIsShortScreen() ? 112 : 220;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={[styles.circle, styles.outerRing, { width: size }]}>

@@ -11,8 +11,8 @@ import { ProfileFacts } from '../../components/ProfileFacts';
 import { ProfileHeading } from '../../components/ProfileHeading';
 import { ProfilePhoto } from '../../components/ProfilePhoto';
 import { Tag } from '../../components/Tag';
-import { createThemedStyles, radii } from '../../theme';
-import { useIsShortScreen } from './useIsShortScreen';
+import { createThemedStyles, radii, useIsShortScreen } from '../../theme';
+import { joinWithDots } from '../../utils/formatProfile';
 
 type Props = {
   suggestion: Suggestion;
@@ -26,10 +26,11 @@ export const CardFace = memo(function CardFaceContent({ suggestion, ownIndustrie
   const { profile, score, distanceKm, sharedCommunities } = suggestion;
   const [community, ...otherCommunities] = sharedCommunities;
   const communitySuffix = otherCommunities.length > 0 ? ` +${otherCommunities.length}` : '';
+  const getIndustryLabel = (industry: Industry) => t(`enums.industry.${industry}`);
   return (
     <View style={styles.card}>
       <View style={styles.photoArea}>
-        <ProfilePhoto profile={profile} coverLogoSize={isDense ? 56 : 112} style={styles.photo} />
+        <ProfilePhoto profile={profile} coverLogoSize={isDense ? 0 : 112} style={styles.photo} />
         <View style={styles.topBadges}>
           <View>
             <FitBadge score={score} />
@@ -48,12 +49,17 @@ export const CardFace = memo(function CardFaceContent({ suggestion, ownIndustrie
           </AppText>
         )}
         <ProfileFacts profile={profile} distanceKm={distanceKm} isDense={isDense} />
-        <OverlapTags
-          values={profile.industries}
-          ownValues={ownIndustries}
-          getLabel={industry => t(`enums.industry.${industry}`)}
-          style={isDense && styles.singleLine}
-        />
+        {isDense ? (
+          <AppText variant="caption" font="medium" color="textMuted" numberOfLines={2} isCompact>
+            {joinWithDots(profile.industries.map(getIndustryLabel))}
+          </AppText>
+        ) : (
+          <OverlapTags
+            values={profile.industries}
+            ownValues={ownIndustries}
+            getLabel={getIndustryLabel}
+          />
+        )}
       </View>
     </View>
   );
@@ -61,7 +67,14 @@ export const CardFace = memo(function CardFaceContent({ suggestion, ownIndustrie
 
 const useStyles = createThemedStyles(colors => ({
   card: { flex: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
-  photoArea: { flex: 1, justifyContent: 'space-between', gap: 4, overflow: 'hidden', padding: 12 },
+  photoArea: {
+    flex: 1,
+    minHeight: 52,
+    justifyContent: 'space-between',
+    gap: 4,
+    overflow: 'hidden',
+    padding: 12,
+  },
   photo: { position: 'absolute', inset: 0 },
   topBadges: { flexDirection: 'row', justifyContent: 'space-between', gap: 12 },
   body: { gap: 10, padding: 16 },

@@ -6,8 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { SwipeDecision } from '../../api/generated/schema';
 import { IconButton } from '../../components/IconButton';
-import { shadows } from '../../theme';
-import { useIsShortScreen } from './useIsShortScreen';
+import { shadows, useIsShortScreen } from '../../theme';
 
 type Props = {
   hasCard: boolean;

@@ -6,11 +6,13 @@ import { useFailureToast } from '../../hooks/useFailureToast';
 import {
   likeNoticeSeen,
   selectHasSeenLikeNotice,
+  selectIsOnline,
   selectIsPaused,
   setPaused,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
+import { useIsShortScreen } from '../../theme';
 import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
 
 export function DiscoverBanners() {
@@ -19,10 +21,13 @@ export function DiscoverBanners() {
   const showFailure = useFailureToast();
   const isPaused = useAppSelector(selectIsPaused);
   const hasSeenLikeNotice = useAppSelector(selectHasSeenLikeNotice);
+  const isOnline = useAppSelector(selectIsOnline);
+  // A short screen has room for one banner: the like notice, else offline, else paused.
+  const hasRoomForAll = !useIsShortScreen();
   return (
     <>
-      <ConnectedOfflineBanner />
-      {isPaused && (
+      {(hasRoomForAll || hasSeenLikeNotice) && <ConnectedOfflineBanner />}
+      {isPaused && (hasRoomForAll || (hasSeenLikeNotice && isOnline)) && (
         <Banner
           icon={EyeOff}
           message={t('discover.paused')}
