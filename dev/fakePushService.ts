@@ -20,6 +20,7 @@ export function createFakePushService(
   const notifier = createMatchNotifier();
   let pushToken = nanoid();
   let socket: WebSocket | null = null;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function connectToGateway() {
     const currentSocket = new WebSocket(`${gatewayUrl}/devices/${pushToken}`);
@@ -30,8 +31,13 @@ export function createFakePushService(
         notifier.notifyListeners({ matchId: data.matchId, partnerName: data.partnerName });
       }
     };
-    currentSocket.onclose = () =>
-      setTimeout(() => socket === currentSocket && connectToGateway(), RECONNECT_DELAY_MS);
+    // A close event follows every error.
+    currentSocket.onerror = () => {};
+    currentSocket.onclose = () => {
+      if (socket === currentSocket) {
+        reconnectTimer = setTimeout(connectToGateway, RECONNECT_DELAY_MS);
+      }
+    };
   }
 
   return {
@@ -48,6 +54,7 @@ export function createFakePushService(
     },
     onMatch: notifier.addListener,
     async unregister() {
+      clearTimeout(reconnectTimer);
       socket?.close();
       socket = null;
       // The gateway may still hold notifications for the old token.
