@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
@@ -21,6 +22,7 @@ export function ProfileTopBar({ name, isOverPhoto, onBack, onReport }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const variant = isOverPhoto ? 'onPhoto' : 'plain';
   return (
     <View
@@ -30,7 +32,7 @@ export function ProfileTopBar({ name, isOverPhoto, onBack, onReport }: Props) {
         !isOverPhoto && styles.opaque,
       ]}
     >
-      {isOverPhoto && <StatusBar barStyle="light-content" />}
+      {isOverPhoto && isFocused && <StatusBar barStyle="light-content" />}
       <IconButton icon={ArrowLeft} label={t('common.back')} variant={variant} onPress={onBack} />
       {!isOverPhoto && (
         <AppText variant="heading" numberOfLines={1} isCompact style={styles.name}>
