@@ -17,7 +17,7 @@ func (s *Server) StartJobs() {
 	s.t.Cleanup(func() {
 		cancel()
 		assert.NoError(s.t, <-result)
-		s.deleteQueue()
+		s.DeleteQueue()
 	})
 }
 
@@ -29,14 +29,19 @@ func (s *Server) WaitForJobs() {
 	})
 }
 
-// deleteQueue removes the keys that asynq leaves in the shared Redis.
-func (s *Server) deleteQueue() {
+// GetQueueName returns the name of the server's asynq queue.
+func (s *Server) GetQueueName() string {
+	return "roundmate:" + s.Pool.Config().ConnConfig.Database
+}
+
+// DeleteQueue removes the keys that asynq leaves in the shared Redis.
+func (s *Server) DeleteQueue() {
 	options, err := redis.ParseURL(s.Config.RedisURL)
 	require.NoError(s.t, err)
 	client := redis.NewClient(options)
 	defer client.Close()
 
-	ctx, queue := context.Background(), "roundmate:"+s.Pool.Config().ConnConfig.Database
+	ctx, queue := context.Background(), s.GetQueueName()
 	client.SRem(ctx, "asynq:queues", queue)
 	for keys := client.Scan(ctx, 0, "asynq:{"+queue+"}:*", 1000).Iterator(); keys.Next(ctx); {
 		client.Del(ctx, keys.Val())

@@ -37,7 +37,7 @@ type Server struct {
 	t            testing.TB
 	httpClient   *http.Client
 	queryCounter queryCounter
-	log          logBuffer
+	log          LogBuffer
 }
 
 // NewServer starts a server with the default settings, changed by each of options.
@@ -71,11 +71,14 @@ func (s *Server) StartPeer() *Server {
 	return peer
 }
 
+// At returns a view whose clients send their requests to url, a server process with the same settings.
+func (s *Server) At(url string) *Server {
+	return &Server{t: s.t, URL: url, App: s.App, Config: s.Config, Pool: s.Pool, Clock: s.Clock, httpClient: s.httpClient}
+}
+
 // ReadLog returns the JSON records that the instance has written.
 func (s *Server) ReadLog() string {
-	s.log.mutex.Lock()
-	defer s.log.mutex.Unlock()
-	return s.log.buffer.String()
+	return s.log.String()
 }
 
 func (s *Server) start() {
@@ -120,13 +123,20 @@ func (s *Server) reportLoggedErrors() {
 	}
 }
 
-type logBuffer struct {
+// LogBuffer collects output that one goroutine writes while another reads it.
+type LogBuffer struct {
 	mutex  sync.Mutex
 	buffer bytes.Buffer
 }
 
-func (b *logBuffer) Write(record []byte) (int, error) {
+func (b *LogBuffer) Write(record []byte) (int, error) {
 	b.mutex.Lock()
 	defer b.mutex.Unlock()
 	return b.buffer.Write(record)
+}
+
+func (b *LogBuffer) String() string {
+	b.mutex.Lock()
+	defer b.mutex.Unlock()
+	return b.buffer.String()
 }

@@ -18,9 +18,9 @@ import (
 )
 
 const (
-	defaultPingInterval = 25 * time.Second
-	handshakeTimeout    = 10 * time.Second
-	queryTimeout        = 10 * time.Second
+	pingInterval     = 25 * time.Second
+	handshakeTimeout = 10 * time.Second
+	queryTimeout     = 10 * time.Second
 )
 
 var upgrader = websocket.Upgrader{
@@ -36,16 +36,15 @@ var upgrader = websocket.Upgrader{
 
 // Handler opens sockets and answers their frames.
 type Handler struct {
-	hub          *Hub
-	service      *service.Service
-	clock        clockwork.Clock
-	logger       *slog.Logger
-	pingInterval time.Duration
+	hub     *Hub
+	service *service.Service
+	clock   clockwork.Clock
+	logger  *slog.Logger
 }
 
 // NewHandler returns a Handler that adds its sockets to hub.
 func NewHandler(hub *Hub, useCases *service.Service, clock clockwork.Clock, logger *slog.Logger) *Handler {
-	return &Handler{hub: hub, service: useCases, clock: clock, logger: logger, pingInterval: defaultPingInterval}
+	return &Handler{hub: hub, service: useCases, clock: clock, logger: logger}
 }
 
 // OpenSocket upgrades an authenticated request and serves the connection in the background.
@@ -70,7 +69,7 @@ func (h *Handler) OpenSocket(w http.ResponseWriter, r *http.Request, principal d
 	ctx := context.WithoutCancel(r.Context())
 	go func() {
 		defer release()
-		opened.serve(conn, h.pingInterval, func(content []byte) { h.handleFrame(ctx, opened, content) })
+		opened.serve(conn, pingInterval, func(content []byte) { h.handleFrame(ctx, opened, content) })
 	}()
 	return nil
 }

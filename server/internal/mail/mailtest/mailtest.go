@@ -7,6 +7,7 @@ import (
 	"mime/quotedprintable"
 	"net"
 	netmail "net/mail"
+	"regexp"
 	"slices"
 	"strings"
 	"sync"
@@ -19,6 +20,8 @@ import (
 
 const waitTimeout = 30 * time.Second
 
+var codeLine = regexp.MustCompile(`(?m)^\d+$`)
+
 // Mail is a received message, decoded.
 type Mail struct {
 	// Recipients are the addresses of the SMTP envelope.
@@ -26,6 +29,11 @@ type Mail struct {
 	Header     netmail.Header
 	Subject    string
 	Body       string
+}
+
+// FindCode returns the line of the body that holds only digits.
+func (m Mail) FindCode() string {
+	return codeLine.FindString(m.Body)
 }
 
 // Server is an SMTP listener that records the mail that it receives.
