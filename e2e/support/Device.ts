@@ -87,6 +87,8 @@ export class Device {
 
   /** As on a phone, the app's own files and the images that it has loaded stay available. */
   async goOffline(): Promise<void> {
+    // Chromium counts a page that a route served as public, and blocks its sockets to loopback.
+    await this.page.context().grantPermissions(['local-network-access']);
     await this.page.route('**', this.serveOffline);
     await this.page.context().setOffline(true);
   }

@@ -9,7 +9,7 @@ export function getLastSequenceNumber(match: Match): number {
 }
 
 export function compareByActivity(first: Match, second: Match): number {
-  return second.lastMessageAt - first.lastMessageAt || (first.id < second.id ? -1 : 1);
+  return second.lastMessageAt - first.lastMessageAt || (first.id < second.id ? 1 : -1);
 }
 
 /** Sums the unread messages, plus 1 for each unopened match that has none. */

@@ -39,6 +39,7 @@ export function MessageList({ match }: Props) {
   const history = useAppSelector(state => selectHistory(state, match.id));
   const unsentMessages = useAppSelector(state => selectUnsentMessages(state, match.id));
   const entries = useMemo(() => [...history, ...unsentMessages], [history, unsentMessages]);
+  const hasOlder = hasOlderMessages(history);
   const [isAtBottom, setIsAtBottom] = useState(true);
 
   useReadReceipts(match.id, history, isAtBottom);
@@ -55,9 +56,15 @@ export function MessageList({ match }: Props) {
   const renderEntry = useCallback<ListRenderItem<ChatEntry>>(
     ({ item, index }) => {
       const neighbours = { previous: entries[index - 1], next: entries[index + 1] };
-      return <MessageBubble {...createBubbleModel(item, neighbours, match)} />;
+      // As part of the first item, the intro stays next to the messages of a short chat.
+      return (
+        <>
+          {index === 0 && !hasOlder && <MatchIntro match={match} />}
+          <MessageBubble {...createBubbleModel(item, neighbours, match)} />
+        </>
+      );
     },
-    [entries, match],
+    [entries, hasOlder, match],
   );
 
   const partnerId = match.partner.id;
@@ -82,13 +89,7 @@ export function MessageList({ match }: Props) {
         onScroll={trackPosition}
         keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
-        ListHeaderComponent={
-          hasOlderMessages(history) ? (
-            <OlderMessagesIndicator matchId={match.id} />
-          ) : (
-            <MatchIntro match={match} />
-          )
-        }
+        ListHeaderComponent={hasOlder ? <OlderMessagesIndicator matchId={match.id} /> : null}
       />
       {!isAtBottom && (
         <View style={styles.jump}>

@@ -58,7 +58,7 @@ function addSyncListeners(startListening: StartListening) {
   });
 }
 
-/** Keeps the matches and their messages complete when socket events were missed. */
+/** Keeps the chats complete when socket events were missed. */
 export function addChatListeners(startListening: StartListening): void {
   addSyncListeners(startListening);
 
@@ -93,24 +93,6 @@ export function addChatListeners(startListening: StartListening): void {
         void listenerApi.dispatch(loadMatches({ isBlocking: false }));
       }
       syncInBackground(listenerApi, matchId);
-    },
-  });
-
-  startListening({
-    actionCreator: loadMatches.rejected,
-    effect: async (_action, listenerApi) => {
-      listenerApi.unsubscribe();
-      for (let failureCount = 1; ; failureCount++) {
-        await listenerApi.delay(getBackoffDelayMs(failureCount));
-        const state = listenerApi.getState();
-        const { load } = state.matches;
-        const isDue = load.status === 'failed' && isTransient(load.failure);
-        if (!isDue || !selectIsSignedIn(state) || !selectIsActive(state)) {
-          break;
-        }
-        await listenerApi.dispatch(loadMatches({ isBlocking: false }));
-      }
-      listenerApi.subscribe();
     },
   });
 }

@@ -3,6 +3,7 @@ import { addChatListeners } from './chats';
 import { addDiscoveryListeners } from './discovery';
 import { addLifecycleListeners } from './lifecycle';
 import type { StartListening } from './listen';
+import { addMatchListeners } from './matches';
 import { addOutboxListeners } from './outbox';
 import { addWriteQueueListeners } from './writeQueue';
 
@@ -11,6 +12,7 @@ export function addListeners(startListening: StartListening): void {
   addAccountListeners(startListening);
   addWriteQueueListeners(startListening);
   addDiscoveryListeners(startListening);
+  addMatchListeners(startListening);
   addChatListeners(startListening);
   addOutboxListeners(startListening);
 }
