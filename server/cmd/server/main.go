@@ -12,6 +12,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 	"github.com/jonboulle/clockwork"
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/crypto/bcrypt"
 	"golang.org/x/sync/errgroup"
 
@@ -35,8 +36,11 @@ func run() error {
 	}
 	logger := logging.New(os.Stdout, settings.LogLevel)
 	slog.SetDefault(logger)
+	redis.SetLogger(logging.RedisLogger{Logger: logger})
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
+	// A second signal ends the process at once.
+	context.AfterFunc(ctx, stop)
 
 	application, err := app.New(ctx, settings, app.Dependencies{
 		Clock: clockwork.NewRealClock(), Logger: logger, PasswordCost: bcrypt.DefaultCost,

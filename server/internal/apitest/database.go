@@ -73,6 +73,34 @@ func (s *Server) CountRows(source string, arguments ...any) int {
 	return rowCount
 }
 
+// DumpTables returns the text of all rows, by table name.
+func (s *Server) DumpTables() map[string]string {
+	s.t.Helper()
+	rows, _ := s.Pool.Query(s.t.Context(), "SELECT quote_ident(tablename) FROM pg_tables WHERE schemaname = 'public'")
+	tables, err := pgx.CollectRows(rows, pgx.RowTo[string])
+	require.NoError(s.t, err)
+	dump := map[string]string{}
+	for _, table := range tables {
+		var text string
+		statement := "SELECT coalesce(string_agg(stored::text, ' ' ORDER BY stored::text), '') FROM " + table + " AS stored"
+		require.NoError(s.t, s.Pool.QueryRow(s.t.Context(), statement).Scan(&text))
+		dump[table] = text
+	}
+	return dump
+}
+
+// FindTablesContaining returns the tables with a row that contains text in any letter case.
+func (s *Server) FindTablesContaining(text string) []string {
+	s.t.Helper()
+	var tables []string
+	for table, content := range s.DumpTables() {
+		if strings.Contains(strings.ToLower(content), strings.ToLower(text)) {
+			tables = append(tables, table)
+		}
+	}
+	return tables
+}
+
 // QueryCount returns the number of statements that the server has run.
 func (s *Server) QueryCount() int {
 	return int(s.queryCounter.count.Load())

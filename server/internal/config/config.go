@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"log/slog"
 	"reflect"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -39,6 +40,9 @@ func Parse(environment map[string]string) (Config, error) {
 	}
 	if err != nil {
 		return Config{}, err
+	}
+	for index, proxy := range config.TrustedProxies {
+		config.TrustedProxies[index] = strings.TrimSpace(proxy)
 	}
 	return config, config.validate()
 }

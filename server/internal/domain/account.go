@@ -8,6 +8,7 @@ import (
 	"unicode/utf8"
 
 	"github.com/google/uuid"
+	"golang.org/x/net/idna"
 )
 
 var passwordLimits = fmt.Sprintf("at least %d characters and at most %d bytes", PasswordMinLength, PasswordMaxBytes)
@@ -24,12 +25,12 @@ func NormalizeEmail(email string) string {
 	return strings.ToLower(TrimText(email))
 }
 
-// CleanEmail normalizes value and checks that it is a bare address at a domain with a dot.
+// CleanEmail normalizes value and checks that it is a bare address at a domain name.
 func (f FieldErrors) CleanEmail(path string, value *string) {
 	*value = NormalizeEmail(*value)
 	f.CleanText(path, value, 1, EmailMaxLength)
 	address, err := mail.ParseAddress(*value)
-	if err != nil || address.Address != *value || !strings.Contains(getEmailHost(*value), ".") {
+	if err != nil || address.Address != *value || !isDomainName(getEmailHost(*value)) {
 		f.Add(path, FieldErrorCodeInvalid)
 	}
 }
@@ -44,6 +45,11 @@ func (f FieldErrors) CheckPassword(path, password string) {
 	case len(password) > PasswordMaxBytes:
 		f.Add(path, FieldErrorCodeTooLong)
 	}
+}
+
+func isDomainName(host string) bool {
+	_, err := idna.Lookup.ToASCII(host)
+	return err == nil && strings.Contains(host, ".")
 }
 
 func getEmailHost(email string) string {

@@ -25,11 +25,6 @@ func ParsePartnerID(matchID string, memberID uuid.UUID) (uuid.UUID, bool) {
 	return partnerID, err == nil && BuildMatchID(memberID, partnerID) == matchID
 }
 
-// IsOppositeOf reports whether profiles of the two kinds see each other in discovery.
-func (kind ProfileKind) IsOppositeOf(other ProfileKind) bool {
-	return (kind == ProfileKindStartup) != (other == ProfileKindStartup)
-}
-
 // Normalize cleans and validates the input. Note is not nil afterwards.
 func (in *ReportInput) Normalize() error {
 	fields := FieldErrors{}

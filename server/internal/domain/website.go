@@ -4,6 +4,7 @@ import (
 	_ "embed"
 	"net"
 	"net/url"
+	"regexp"
 	"slices"
 	"strings"
 
@@ -17,6 +18,8 @@ var mailProviderFile string
 // mailProviders is sorted. The first line of the file is a comment.
 var mailProviders = strings.Split(strings.TrimSpace(mailProviderFile), "\n")[1:]
 
+var schemePattern = regexp.MustCompile(`^[A-Za-z]+://`)
+
 // cleanWebsite turns a typed address into an http or https URL with a lower-case host.
 func (f FieldErrors) cleanWebsite(path string, value **string) {
 	f.CleanOptionalLine(path, value, WebsiteMaxLength)
@@ -24,7 +27,7 @@ func (f FieldErrors) cleanWebsite(path string, value **string) {
 		return
 	}
 	address := **value
-	if !strings.Contains(address, "://") {
+	if !schemePattern.MatchString(address) {
 		address = "https://" + address
 	}
 	website, err := url.Parse(address)

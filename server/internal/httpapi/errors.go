@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"context"
 	"errors"
 	"math"
 	"net/http"
@@ -12,6 +13,10 @@ import (
 	"roundmate/server/internal/domain"
 	"roundmate/server/internal/service"
 )
+
+// statusClientClosedRequest keeps requests that the client abandoned out of the server errors in
+// logs and metrics. It follows nginx, and no client receives it.
+const statusClientClosedRequest = 499
 
 var statusByErrorCode = map[domain.ErrorCode]int{
 	domain.ErrorCodeValidationFailed:        http.StatusBadRequest,
@@ -44,6 +49,10 @@ func writeError(c *gin.Context, err error) {
 	_ = c.Error(err)
 	c.Abort()
 	if c.Writer.Written() {
+		return
+	}
+	if errors.Is(err, context.Canceled) {
+		c.Status(statusClientClosedRequest)
 		return
 	}
 	coded := service.ClassifyError(err)

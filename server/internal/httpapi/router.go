@@ -28,8 +28,6 @@ type Options struct {
 
 // handlers implements the generated interface, with one file per resource.
 type handlers struct {
-	api.StrictServerInterface // Temporary: supplies the operations that have no handler yet.
-
 	service        *service.Service
 	isShuttingDown func() bool
 }

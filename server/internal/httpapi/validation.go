@@ -36,6 +36,15 @@ var schemaOptions = []openapi3.SchemaValidationOption{
 	openapi3.WithStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(`^(?i)[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$`)),
 }
 
+// validatedBody makes the generated handler bind the validated value. Decoding the bytes again
+// would match field names in any letter case, and so accept fields that the schema did not check.
+type validatedBody struct {
+	io.ReadCloser
+	value any
+}
+
+func (b validatedBody) ValidatedValue() any { return b.value }
+
 // validateRequest checks the parameters and the JSON body against openapi.yaml, and sets the
 // default of each omitted parameter.
 func validateRequest(operations operationIndex) gin.HandlerFunc {
@@ -89,7 +98,7 @@ func validateBody(c *gin.Context, operation operation, fields domain.FieldErrors
 	if err := json.Unmarshal(body, &object); err != nil || object == nil {
 		return classifyDecodingError(errors.New("the body is not a JSON object"))
 	}
-	c.Request.Body = io.NopCloser(bytes.NewReader(body))
+	c.Request.Body = validatedBody{ReadCloser: io.NopCloser(bytes.NewReader(body)), value: object}
 
 	schema := operation.Operation.RequestBody.Value.Content[gin.MIMEJSON].Schema.Value
 	addSchemaErrors(fields, schema.VisitJSON(object, schemaOptions...))

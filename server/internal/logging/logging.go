@@ -3,6 +3,7 @@ package logging
 
 import (
 	"context"
+	"fmt"
 	"io"
 	"log/slog"
 )
@@ -17,6 +18,16 @@ func New(output io.Writer, level slog.Level) *slog.Logger {
 // WithRequestID returns a context whose log records carry requestID.
 func WithRequestID(ctx context.Context, requestID string) context.Context {
 	return context.WithValue(ctx, requestIDKey{}, requestID)
+}
+
+// RedisLogger writes the messages of go-redis as records.
+type RedisLogger struct {
+	Logger *slog.Logger
+}
+
+// Printf implements the logger interface of go-redis.
+func (l RedisLogger) Printf(ctx context.Context, format string, arguments ...any) {
+	l.Logger.WarnContext(ctx, "redis client", "detail", fmt.Sprintf(format, arguments...))
 }
 
 type requestIDHandler struct {

@@ -27,11 +27,37 @@ CREATE TABLE match_members (
     unread_count         integer NOT NULL DEFAULT 0,
     -- A copy of matches.last_message_at, so that one index orders the match list.
     last_message_at      timestamptz NOT NULL,
+    -- fold_text of the partner's name, so that a search reads no profile. Triggers maintain it.
+    partner_search_name  text NOT NULL,
     PRIMARY KEY (match_id, profile_id)
 );
-CREATE INDEX match_members_activity ON match_members (profile_id, last_message_at, match_id);
+CREATE INDEX match_members_activity ON match_members (profile_id, last_message_at, match_id)
+    INCLUDE (partner_search_name);
 CREATE INDEX match_members_badge ON match_members (profile_id) INCLUDE (unread_count)
     WHERE unread_count > 0 OR NOT is_seen;
+
+-- +goose StatementBegin
+CREATE FUNCTION set_partner_search_name() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    NEW.partner_search_name := (SELECT fold_text(name) FROM profiles WHERE id = NEW.partner_id);
+    RETURN NEW;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER set_partner_search_name BEFORE INSERT ON match_members
+FOR EACH ROW EXECUTE FUNCTION set_partner_search_name();
+
+-- +goose StatementBegin
+CREATE FUNCTION update_partner_search_names() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    UPDATE match_members SET partner_search_name = fold_text(NEW.name)
+    WHERE (match_id, profile_id) IN (SELECT match_id, partner_id FROM match_members WHERE profile_id = NEW.id);
+    RETURN NULL;
+END
+$$;
+-- +goose StatementEnd
+CREATE TRIGGER update_partner_search_names AFTER UPDATE OF name ON profiles
+FOR EACH ROW WHEN (OLD.name <> NEW.name) EXECUTE FUNCTION update_partner_search_names();
 
 CREATE TABLE messages (
     id              uuid NOT NULL DEFAULT gen_random_uuid(),

@@ -30,13 +30,7 @@ SELECT match_id, last_message_at
 FROM match_members
 WHERE profile_id = @profile_id
     AND (last_message_at, match_id) < (@before_time::timestamptz, @before_id::text)
-    AND (
-        @partner_name::text = ''
-        OR strpos(
-            (SELECT fold_text(name) FROM profiles WHERE profiles.id = partner_id),
-            (SELECT fold_text(@partner_name::text))
-        ) > 0
-    )
+    AND strpos(partner_search_name, (SELECT fold_text(@partner_name::text))) > 0
 ORDER BY last_message_at DESC, match_id DESC
 LIMIT @row_limit;
 
