@@ -1,6 +1,6 @@
 import { type FieldValues, get, type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { validateAmountOrder, validateOptionalAmount } from '../../utils/validation/validators';
 import { AppText } from '../AppText';
 import { Field } from '../Field';
@@ -16,6 +16,11 @@ type Props<Values extends FieldValues> = {
   label: string;
   hint?: string;
 };
+
+/** The boxes stack where two of this width do not fit side by side. */
+const BOX_MIN_WIDTH = 160;
+const PREFIX_WIDTH = 70;
+const CHARACTER_WIDTH = 9;
 
 /** Two amounts side by side. Both are optional, unless the form has a resolver that says more. */
 export function FormAmountRange<Values extends FieldValues>({
@@ -40,6 +45,10 @@ export function FormAmountRange<Values extends FieldValues>({
         validateOptionalAmount(text) ?? validateAmountOrder(get(values, minimumName), text),
     },
   });
+  const { fontScale } = useWindowDimensions();
+  const length = Math.max(minimum.inputProps.value.length, maximum.inputProps.value.length);
+  const width = Math.max(BOX_MIN_WIDTH, PREFIX_WIDTH + length * CHARACTER_WIDTH) * fontScale;
+  const boxStyle = { flexGrow: 1, flexShrink: 1, flexBasis: width, paddingRight: 4 };
   return (
     <Field label={label} hint={hint} error={minimum.error ?? maximum.error}>
       <WrapRow>
@@ -50,7 +59,7 @@ export function FormAmountRange<Values extends FieldValues>({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => setFocus(maximumName)}
-          style={styles.box}
+          style={boxStyle}
           {...minimum.inputProps}
         />
         <TextBox
@@ -58,15 +67,10 @@ export function FormAmountRange<Values extends FieldValues>({
           leading={<AppText color="textMuted">{t('form.maximumPrefix')}</AppText>}
           hasError={Boolean(maximum.error)}
           enterKeyHint="done"
-          style={styles.box}
+          style={boxStyle}
           {...maximum.inputProps}
         />
       </WrapRow>
     </Field>
   );
 }
-
-const styles = StyleSheet.create({
-  // The boxes stack on a screen that is too narrow for eight digits in each.
-  box: { flexGrow: 1, flexBasis: 160, paddingRight: 4 },
-});

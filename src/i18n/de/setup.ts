@@ -12,14 +12,32 @@ export const setup = {
     corporate: 'Finde Startups für Pilotprojekte, Einkauf oder Beteiligung.',
   },
   account: {
-    logOut: 'Abmelden',
     logOutTitle: 'Abmelden?',
     logOutMessage: 'Dein unfertiges Profil wird von diesem Handy gelöscht.',
-    delete: 'Konto löschen',
+  },
+  intros: {
+    basics: {
+      title: 'Zuerst *das Wichtigste*',
+      message: 'Das sehen andere als Erstes auf deiner Karte.',
+    },
+    startup: {
+      title: 'Erzähl von *deiner Runde*',
+      message: 'Danach sortieren wir die Investoren, die du siehst.',
+    },
+    investor: {
+      title: 'Worin *investierst du?*',
+      message: 'Danach sortieren wir die Startups, die du siehst.',
+    },
+    corporate: {
+      title: 'Wonach *suchst du?*',
+      message: 'Danach sortieren wir die Startups, die du siehst.',
+    },
+    images: {
+      title: 'Zeig, *wer du bist*',
+      message: 'Ein Logo und bis zu sechs Fotos.',
+    },
   },
   basics: {
-    title: 'Zuerst *das Wichtigste*',
-    message: 'Das sehen andere als Erstes auf deiner Karte.',
     name: 'Name',
     namePlaceholder: {
       startup: 'Name deines Startups',
@@ -53,8 +71,6 @@ export const setup = {
     credit: 'Städtedaten: GeoNames, CC BY 4.0',
   },
   startup: {
-    title: 'Erzähl von *deiner Runde*',
-    message: 'Danach sortieren wir die Investoren, die du siehst.',
     stage: 'Phase',
     stageRequired: 'Wähle deine Phase.',
     fundingSought: 'Gesuchte Finanzierung',
@@ -73,8 +89,6 @@ export const setup = {
     remove: 'Person {{number}} entfernen',
   },
   investor: {
-    title: { investor: 'Worin *investierst du?*', corporate: 'Wonach *suchst du?*' },
-    message: 'Danach sortieren wir die Startups, die du siehst.',
     stages: 'Phasen',
     ticketRange: 'Ticketgröße',
     ticketRangeHint: 'Trag zweimal 0 ein, wenn du dich nicht beteiligst.',
@@ -85,8 +99,6 @@ export const setup = {
     cooperationModels: 'Angebotene Kooperationen',
   },
   images: {
-    title: 'Zeig, *wer du bist*',
-    message: 'Ein Logo und bis zu sechs Fotos.',
     logo: 'Logo',
     addLogo: 'Logo hinzufügen',
     changeLogo: 'Logo ändern',

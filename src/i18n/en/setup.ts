@@ -12,14 +12,32 @@ export const setup = {
     corporate: 'Find startups to pilot with, buy from or invest in.',
   },
   account: {
-    logOut: 'Log out',
     logOutTitle: 'Log out?',
     logOutMessage: 'Your unfinished profile will be erased from this phone.',
-    delete: 'Delete account',
+  },
+  intros: {
+    basics: {
+      title: 'Start with *the basics*',
+      message: 'This is what people see first on your card.',
+    },
+    startup: {
+      title: 'Tell us about *your round*',
+      message: 'We use this to rank the investors you see.',
+    },
+    investor: {
+      title: 'What do you *invest in?*',
+      message: 'We use this to rank the startups you see.',
+    },
+    corporate: {
+      title: 'What do you *look for?*',
+      message: 'We use this to rank the startups you see.',
+    },
+    images: {
+      title: 'Show *who you are*',
+      message: 'A logo and up to six photos.',
+    },
   },
   basics: {
-    title: 'Start with *the basics*',
-    message: 'This is what people see first on your card.',
     name: 'Name',
     namePlaceholder: {
       startup: "Your startup's name",
@@ -52,8 +70,6 @@ export const setup = {
     credit: 'City data: GeoNames, CC BY 4.0',
   },
   startup: {
-    title: 'Tell us about *your round*',
-    message: 'We use this to rank the investors you see.',
     stage: 'Stage',
     stageRequired: 'Choose your stage.',
     fundingSought: 'Funding sought',
@@ -72,8 +88,6 @@ export const setup = {
     remove: 'Remove founder {{number}}',
   },
   investor: {
-    title: { investor: 'What do you *invest in?*', corporate: 'What do you *look for?*' },
-    message: 'We use this to rank the startups you see.',
     stages: 'Stages',
     ticketRange: 'Ticket range',
     ticketRangeHint: "Enter 0 for both if you don't take equity.",
@@ -84,8 +98,6 @@ export const setup = {
     cooperationModels: 'Cooperation models you offer',
   },
   images: {
-    title: 'Show *who you are*',
-    message: 'A logo and up to six photos.',
     logo: 'Logo',
     addLogo: 'Add logo',
     changeLogo: 'Change logo',
@@ -98,10 +110,10 @@ export const setup = {
     retry: 'Retry uploading {{name}}',
     progress: 'Uploading {{name}}',
     uploading: 'Uploading…',
-    noPhotoHint: 'Without a photo, your card shows a cover made from your logo.',
+    noPhotoHint: 'Without a photo, your card shows your logo.',
     logoHint: "A square image works best. It's shown on your card and in chats.",
     singlePhotoHint: 'The lead photo fills your card.',
-    leadHint: 'The lead photo fills your card. Tap another to make it the lead.',
+    leadHint: 'Tap a photo to make it the lead on your card.',
     gallery: 'Choose from gallery',
     camera: 'Take a photo',
     logoRequired: 'Add a logo to go live.',

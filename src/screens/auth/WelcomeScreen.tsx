@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(colors => ({
   lowerCircle: { top: '30%', left: -190 },
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
   wordmark: { alignItems: 'center', paddingTop: 12 },
-  statement: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 8 },
+  statement: { gap: 10, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 20 },
 }));

@@ -24,12 +24,12 @@ export function AccountActions() {
   return (
     <WrapRow style={styles.row}>
       <Button
-        label={t('setup.account.logOut')}
+        label={t('common.logOut')}
         variant="text"
         onPress={hasDraft ? () => setIsConfirming(true) : endSession}
       />
       <Button
-        label={t('setup.account.delete')}
+        label={t('me.deleteAccount.action')}
         variant="text"
         onPress={() => navigation.navigate('DeleteAccount')}
       />
@@ -38,7 +38,7 @@ export function AccountActions() {
         icon={LogOut}
         title={t('setup.account.logOutTitle')}
         message={t('setup.account.logOutMessage')}
-        confirmLabel={t('setup.account.logOut')}
+        confirmLabel={t('common.logOut')}
         onConfirm={endSession}
         onCancel={() => setIsConfirming(false)}
       />

@@ -15,6 +15,7 @@ import { ProfileFormLayout } from './form/ProfileFormLayout';
 import { useProfileForm } from './form/useProfileForm';
 import { PROFILE_STEPS } from './form/validation';
 import { SetupProgress } from './SetupProgress';
+import { StepIntro } from './StepIntro';
 
 /** The store freezes what it receives, and react-hook-form mutates its values. */
 function cloneValues(values: ProfileFormValues): ProfileFormValues {
@@ -76,6 +77,7 @@ export function ProfileSetupScreen({ navigation }: RootScreenProps<'ProfileSetup
           <SetupProgress step={stepIndex + 1} stepCount={PROFILE_STEPS.length} />
         </ScreenHeader>
       }
+      intro={<StepIntro step={step} kind={form.getValues('kind')} />}
       submitLabel={t(nextStep ? 'setup.next' : 'setup.finish')}
       needsImages={!nextStep}
       onSubmit={() => void (nextStep ? openNextStep(nextStep) : profileForm.save('live'))}

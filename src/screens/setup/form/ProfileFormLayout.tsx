@@ -12,6 +12,7 @@ import type { ProfileForm } from './useProfileForm';
 type Props = {
   profileForm: ProfileForm;
   header: ReactNode;
+  intro?: ReactNode;
   submitLabel: string;
   /** Whether `onSubmit` saves the profile, and so has to wait for the uploads. */
   needsImages: boolean;
@@ -21,6 +22,7 @@ type Props = {
 export function ProfileFormLayout({
   profileForm: { form, uploads, step, isSaving, saveError },
   header,
+  intro,
   submitLabel,
   needsImages,
   onSubmit,
@@ -44,6 +46,7 @@ export function ProfileFormLayout({
         </>
       }
     >
+      {intro}
       {step === 'basics' && <BasicsStep form={form} />}
       {step === 'details' && <DetailsStep form={form} />}
       {step === 'images' && <ImagesStep form={form} uploads={uploads} />}

@@ -5,7 +5,6 @@ import { limits } from '../../../api/generated/limits';
 import { industryValues } from '../../../api/generated/schema';
 import { FormChipField } from '../../../components/form/FormChipField';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { ScreenIntro } from '../../../components/ScreenIntro';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { CityField } from './CityField';
 import type { StepProps } from './types';
@@ -18,7 +17,6 @@ export function BasicsStep({ form }: StepProps) {
   const kind = form.getValues('kind');
   return (
     <>
-      <ScreenIntro title={t('setup.basics.title')} message={t('setup.basics.message')} />
       <FormTextField
         control={control}
         name="name"

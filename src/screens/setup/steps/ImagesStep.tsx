@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenIntro } from '../../../components/ScreenIntro';
 import type { ImageFieldName } from '../images/imageFields';
 import { ImageSourceSheet } from '../images/ImageSourceSheet';
 import { LogoField } from '../images/LogoField';
@@ -22,7 +21,6 @@ export function ImagesStep({ form, uploads }: Props) {
 
   return (
     <>
-      <ScreenIntro title={t('setup.images.title')} message={t('setup.images.message')} />
       <LogoField control={form.control} uploads={uploads} onAdd={() => openSheet('logo')} />
       <PhotosField control={form.control} uploads={uploads} onAdd={() => openSheet('photos')} />
       <ImageSourceSheet

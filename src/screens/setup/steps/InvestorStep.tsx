@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { stageValues } from '../../../api/generated/schema';
 import { FormAmountRange } from '../../../components/form/FormAmountRange';
 import { FormChipField } from '../../../components/form/FormChipField';
-import { ScreenIntro } from '../../../components/ScreenIntro';
 import { CooperationField } from './CooperationField';
 import { LongTextField } from './LongTextField';
 import type { StepProps } from './types';
@@ -11,13 +10,8 @@ import type { StepProps } from './types';
 export function InvestorStep({ form }: StepProps) {
   const { t } = useTranslation();
   const { control } = form;
-  const kind = form.getValues('kind') === 'corporate' ? 'corporate' : 'investor';
   return (
     <>
-      <ScreenIntro
-        title={t(`setup.investor.title.${kind}`)}
-        message={t('setup.investor.message')}
-      />
       <FormChipField
         control={control}
         name="investor.stages"

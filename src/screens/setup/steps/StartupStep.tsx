@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { stageValues } from '../../../api/generated/schema';
 import { FormAmountField } from '../../../components/form/FormAmountField';
 import { FormChipField } from '../../../components/form/FormChipField';
-import { ScreenIntro } from '../../../components/ScreenIntro';
 import { CooperationField } from './CooperationField';
 import { FoundersField } from './FoundersField';
 import { LongTextField } from './LongTextField';
@@ -13,7 +12,6 @@ export function StartupStep({ form }: StepProps) {
   const { control } = form;
   return (
     <>
-      <ScreenIntro title={t('setup.startup.title')} message={t('setup.startup.message')} />
       <FormChipField
         control={control}
         name="startup.stage"
