@@ -81,6 +81,9 @@ test('a draft survives a forced log-out, which Welcome explains', async ({
 test('an account without a profile can be deleted', async ({ device, backend, form }) => {
   await device.openApp(await backend.createAccount());
   await form.getButton('Delete account').click();
+  await form.getButton('Delete my account').click();
+  await form.getButton('Delete for good').click();
 
-  await expect(device.page.getByRole('heading', { name: /Delete/ })).toBeVisible();
+  await expect(form.getButton('Sign up')).toBeVisible();
+  expect(await backend.queryDatabase('SELECT FROM accounts WHERE email IS NOT NULL')).toEqual([]);
 });

@@ -16,7 +16,7 @@ body,
   scrollbar-width: none;
 }
 
-#root :is(input, textarea) {
+:is(#root, [aria-modal]) :is(input, textarea) {
   outline: none;
 }
 

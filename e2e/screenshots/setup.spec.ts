@@ -50,6 +50,7 @@ test('investor', async ({ page, device, backend, form, t, capture }) => {
   await form.goToNextStep();
   await form.fillInvestorDetails('500k', '100k');
   await form.goToNextStep();
+  await page.getByText(t('validation.field.below_minimum')).scrollIntoViewIfNeeded();
   await capture('setup-investor-error');
 });
 

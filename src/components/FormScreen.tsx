@@ -15,6 +15,9 @@ type Props = PropsWithChildren<{
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 }>;
 
+/** Keeps a two-line error below the focused field visible too. */
+const ERROR_CLEARANCE = 64;
+
 /** A scrolling form that keeps the focused field and `footer` above the keyboard. */
 export function FormScreen({ header, footer, scrollViewRef, children }: Props) {
   const styles = useStyles();
@@ -25,7 +28,7 @@ export function FormScreen({ header, footer, scrollViewRef, children }: Props) {
       {header}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
-        bottomOffset={footerHeight + SCREEN_MARGIN}
+        bottomOffset={footerHeight + ERROR_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

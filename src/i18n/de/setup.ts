@@ -3,7 +3,7 @@ export const setup = {
   finish: 'Fertigstellen',
   progress: '{{step}} von {{stepCount}}',
   progressLabel: 'Schritt {{step}} von {{stepCount}}',
-  steps: { basics: 'Basis', details: 'Details', images: 'Bilder' },
+  steps: { basics: 'Basics', details: 'Details', images: 'Bilder' },
   role: {
     title: 'Als was bist *du hier?*',
     message: 'Das bestimmt, wen du siehst. Sobald dein Profil online ist, bleibt es dabei.',
@@ -17,7 +17,7 @@ export const setup = {
   },
   intros: {
     basics: {
-      title: 'Zuerst *das Wichtigste*',
+      title: 'Zuerst *die Basics*',
       message: 'Das sehen andere als Erstes auf deiner Karte.',
     },
     startup: {

@@ -83,7 +83,7 @@ export function WelcomeCards() {
 const useStyles = createThemedStyles(colors => ({
   container: {
     flexGrow: 1,
-    minHeight: 150,
+    minHeight: 110,
     maxHeight: 400,
     alignItems: 'center',
     justifyContent: 'center',

@@ -53,17 +53,17 @@ export function WelcomeScreen({ renderFooter }: Props) {
             {t('auth.welcome.message')}
           </AppText>
         </View>
+        <Footer>
+          <SessionExpiredBanner />
+          <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
+          <Button
+            label={t('auth.logIn')}
+            variant="secondary"
+            onPress={() => navigation.navigate('LogIn')}
+          />
+          {renderFooter?.(logInWith)}
+        </Footer>
       </ScrollView>
-      <Footer>
-        <SessionExpiredBanner />
-        <Button label={t('auth.signUp')} onPress={() => navigation.navigate('SignUp')} />
-        <Button
-          label={t('auth.logIn')}
-          variant="secondary"
-          onPress={() => navigation.navigate('LogIn')}
-        />
-        {renderFooter?.(logInWith)}
-      </Footer>
     </Screen>
   );
 }

@@ -2,7 +2,8 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 import { createFakeBackend, failWith, refuse } from '../../../test/fakeBackend';
-import { fill, press } from '../../../test/interactions';
+import { fillInput } from '../../../test/fill';
+import { pressControl } from '../../../test/press';
 import { renderWithApp } from '../../../test/render';
 import { selectAppPhase } from '../../store';
 import { sessionExpired } from '../../store/events';
@@ -31,16 +32,16 @@ function renderAuth(initialRouteName, backend = createFakeBackend()) {
 }
 
 async function submitCredentials(buttonName, password = 'correct horse') {
-  await fill('E-mail', 'founder@example.com');
-  await fill('Password', password);
-  await press(buttonName);
+  await fillInput('E-mail', 'founder@example.com');
+  await fillInput('Password', password);
+  await pressControl(buttonName);
 }
 
 describe('Welcome', () => {
   test('explains a forced log-out', async () => {
     const { store } = await renderAuth('Welcome');
     expect(screen.queryByText(/Your session has ended/)).toBeNull();
-    act(() => void store.dispatch(sessionExpired()));
+    await act(async () => store.dispatch(sessionExpired()));
     expect(screen.getByText(/Your session has ended/)).toBeVisible();
   });
 
@@ -54,7 +55,7 @@ describe('Welcome', () => {
     const { store } = await renderWithApp(<WelcomeScreen renderFooter={renderFooter} />, {
       isSignedIn: false,
     });
-    await press('Footer');
+    await pressControl('Footer');
     expect(selectAppPhase(store.getState())).toBe('ready');
   });
 });
@@ -79,7 +80,7 @@ describe('Sign up', () => {
     backend.on('POST /auth/signup', refuse(409, 'email_taken'));
     await submitCredentials('Create account');
     expect(screen.getByText('This e-mail address already has an account.')).toBeVisible();
-    await press('I already have an account');
+    await pressControl('I already have an account');
     expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('founder@example.com');
   });
 
@@ -96,13 +97,13 @@ describe('Sign up', () => {
   test('reveals the password on request', async () => {
     await renderAuth('SignUp');
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
-    await press('Show password');
+    await pressControl('Show password');
     expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', false);
   });
 
   test('links to the privacy notice', async () => {
     await renderAuth('SignUp');
-    await press('Privacy notice', 'link');
+    await pressControl('Privacy notice', 'link');
     expect(screen.getByText('privacy')).toBeVisible();
   });
 });
@@ -126,8 +127,8 @@ describe('Log in', () => {
 
 describe('Password reset', () => {
   async function requestCode() {
-    await fill('E-mail', 'founder@example.com');
-    await press('Send code');
+    await fillInput('E-mail', 'founder@example.com');
+    await pressControl('Send code');
   }
 
   test('stays on the request when the server cannot send mail', async () => {
@@ -142,16 +143,16 @@ describe('Password reset', () => {
     const { backend } = await renderAuth('ResetPassword');
     backend.on('POST /auth/password-reset/confirm', refuse(400, 'invalid_code'));
     await requestCode();
-    await fill('Code', '123456');
-    await fill('New password', 'correct horse');
-    await press('Save and log in');
+    await fillInput('Code', '123456');
+    await fillInput('New password', 'correct horse');
+    await pressControl('Save and log in');
     expect(screen.getByText('That code is wrong or has expired.')).toBeVisible();
   });
 
   test('sends a new code to the same address', async () => {
     const { backend } = await renderAuth('ResetPassword');
     await requestCode();
-    await press('Send a new code');
+    await pressControl('Send a new code');
     const emails = backend.getRequests('POST /auth/password-reset').map(({ body }) => body.email);
     expect(emails).toEqual(['founder@example.com', 'founder@example.com']);
   });

@@ -4,7 +4,8 @@ import { act, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
 import { createFakeBackend, failWith, hang, refuse } from '../../../test/fakeBackend';
 import { buildOwnProfile } from '../../../test/fixtures';
-import { fill, press } from '../../../test/interactions';
+import { fillInput } from '../../../test/fill';
+import { pressControl } from '../../../test/press';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { Button } from '../../components/Button';
@@ -29,13 +30,13 @@ async function renderEditor(stepLabel, profile = buildOwnProfile()) {
     </Stack.Navigator>,
     { backend },
   );
-  await press('Open');
-  await press(stepLabel, 'radio');
+  await pressControl('Open');
+  await pressControl(stepLabel, 'radio');
   return app;
 }
 
 async function saveProfile(backend) {
-  await press('Save');
+  await pressControl('Save');
   return backend.getRequests('PUT /profile').at(-1)?.body;
 }
 
@@ -48,15 +49,15 @@ describe('saving', () => {
 
   test('a saved edit closes the screen without a question', async () => {
     const { backend } = await renderEditor('Basics');
-    await fill('Name', 'Voltfield Energy');
+    await fillInput('Name', 'Voltfield Energy');
     expect(await saveProfile(backend)).toMatchObject({ name: 'Voltfield Energy' });
     expect(screen.getByRole('button', { name: 'Open' })).toBeVisible();
   });
 
   test('an error on another step opens that step', async () => {
     const { backend } = await renderEditor('Details');
-    await fill('Funding sought', '');
-    await press('Basics', 'radio');
+    await fillInput('Funding sought', '');
+    await pressControl('Basics', 'radio');
     expect(await saveProfile(backend)).toBeUndefined();
     expect(screen.getByText('Enter an amount.')).toBeVisible();
   });
@@ -67,7 +68,7 @@ describe('saving', () => {
       'PUT /profile',
       refuse(400, 'validation_failed', { fields: { website: 'invalid' } }),
     );
-    await press('Save');
+    await pressControl('Save');
     expect(screen.getByLabelText('Website')).toBeVisible();
     expect(screen.getByText("This isn't valid.")).toBeVisible();
   });
@@ -75,8 +76,8 @@ describe('saving', () => {
   test('a failed save keeps the edit', async () => {
     const { backend } = await renderEditor('Basics');
     backend.on('PUT /profile', failWith('timeout'));
-    await fill('Name', 'Voltfield Energy');
-    await press('Save');
+    await fillInput('Name', 'Voltfield Energy');
+    await pressControl('Save');
     expect(screen.getByText(/didn't answer in time/)).toBeVisible();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Voltfield Energy');
   });
@@ -85,24 +86,24 @@ describe('saving', () => {
 describe('leaving', () => {
   test('without edits it does not ask', async () => {
     await renderEditor('Details');
-    await press('Images', 'radio');
-    await press('Back');
+    await pressControl('Images', 'radio');
+    await pressControl('Back');
     expect(screen.getByRole('button', { name: 'Open' })).toBeVisible();
   });
 
   test('Keep editing keeps the edit', async () => {
     await renderEditor('Basics');
-    await fill('Name', 'Voltfield Energy');
-    await press('Back');
-    await press('Keep editing');
+    await fillInput('Name', 'Voltfield Energy');
+    await pressControl('Back');
+    await pressControl('Keep editing');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Voltfield Energy');
   });
 
   test('Discard closes the screen', async () => {
     await renderEditor('Images');
-    await press('Remove photo 1');
-    await press('Back');
-    await press('Discard');
+    await pressControl('Remove photo 1');
+    await pressControl('Back');
+    await pressControl('Discard');
     expect(screen.getByRole('button', { name: 'Open' })).toBeVisible();
   });
 });
@@ -113,8 +114,8 @@ describe('images', () => {
 
   async function pickImage(services, buttonName, result = PICKED) {
     services.images.pickImages.mockResolvedValue(result);
-    await press(buttonName);
-    await press('Choose from gallery');
+    await pressControl(buttonName);
+    await pressControl('Choose from gallery');
     await act(() => jest.advanceTimersByTimeAsync(500));
     if (Platform.OS === 'ios') {
       act(() => screen.UNSAFE_getAllByType(Modal)[0].props.onDismiss());
@@ -131,7 +132,7 @@ describe('images', () => {
   test('a new photo can become the lead', async () => {
     const { services, backend } = await renderEditor('Images');
     await pickImage(services, 'Add photos');
-    await press('Make photo 2 the lead');
+    await pressControl('Make photo 2 the lead');
     expect((await saveProfile(backend)).photoUrls).toEqual(['/media/upload-1', '/media/photo-1']);
   });
 
@@ -148,8 +149,8 @@ describe('images', () => {
   test('only an upload that no profile references is deleted', async () => {
     const { services, backend } = await renderEditor('Images');
     await pickImage(services, 'Add photos');
-    await press('Remove photo 2');
-    await press('Remove photo 1');
+    await pressControl('Remove photo 2');
+    await pressControl('Remove photo 1');
     const routes = backend.getRequests('DELETE /media/:id').map(({ route }) => route);
     expect(routes).toEqual(['DELETE /media/upload-1']);
   });
@@ -177,7 +178,7 @@ describe('images', () => {
     backend.on('POST /media', failWith('timeout'));
     await pickImage(services, 'Add photos');
     services.images.compressImage.mockResolvedValue({ status: 'unreadable' });
-    await press('Retry uploading Photo 2');
+    await pressControl('Retry uploading Photo 2');
     expect(screen.getByText(/couldn't read that image/)).toBeVisible();
     expect(screen.getByText('1 of 6')).toBeVisible();
   });

@@ -71,7 +71,7 @@ function ProfileEditor({ navigation, profile }: Props & { profile: OwnProfile })
         }
         submitLabel={t('common.save')}
         needsImages
-        onSubmit={() => void saveChanges()}
+        onSubmit={saveChanges}
       />
       <ConfirmDialog
         isVisible={blockedAction !== null}

@@ -1,7 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createFakeBackend, refuse } from '../../../test/fakeBackend';
-import { fill, press } from '../../../test/interactions';
+import { fillInput } from '../../../test/fill';
+import { pressControl } from '../../../test/press';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { selectAppPhase, selectProfileDraft } from '../../store';
@@ -24,16 +25,16 @@ async function renderSetup(kindLabel) {
     </Stack.Navigator>,
     { backend },
   );
-  await press(kindLabel, 'radio');
-  await press('Continue');
+  await pressControl(kindLabel, 'radio');
+  await pressControl('Continue');
   return app;
 }
 
 async function renderDetails(kindLabel) {
   const app = await renderSetup(kindLabel);
-  await fill('Name', 'Gridwise');
-  await press('Fintech', 'checkbox');
-  await press('Next');
+  await fillInput('Name', 'Gridwise');
+  await pressControl('Fintech', 'checkbox');
+  await pressControl('Next');
   return app;
 }
 
@@ -44,16 +45,16 @@ function getDraftValues(store) {
 describe('basics', () => {
   test('Next names every missing field', async () => {
     await renderSetup('Startup');
-    await press('Next');
+    await pressControl('Next');
     expect(screen.getByText('Fill this in.')).toBeVisible();
     expect(screen.getByText('Choose at least one.')).toBeVisible();
   });
 
   test('a tagline of 91 emoji is too long, and one of 90 is not', async () => {
     await renderSetup('Startup');
-    await fill('Tagline', '🚀'.repeat(91));
+    await fillInput('Tagline', '🚀'.repeat(91));
     expect(screen.getByText('Use at most 90 characters.')).toBeVisible();
-    await fill('Tagline', '🚀'.repeat(90));
+    await fillInput('Tagline', '🚀'.repeat(90));
     expect(screen.queryByText('Use at most 90 characters.')).toBeNull();
     expect(screen.getByText('90 / 90')).toBeVisible();
   });
@@ -62,7 +63,7 @@ describe('basics', () => {
     const { services, store } = await renderSetup('Startup');
     const coordinates = { lat: 48.1603, lng: 11.5211 };
     services.location.getCoarseLocation.mockResolvedValue({ status: 'located', coordinates });
-    await press('Locate me');
+    await pressControl('Locate me');
     expect(getDraftValues(store).city).toEqual({
       name: 'Munich',
       countryCode: 'DE',
@@ -74,25 +75,25 @@ describe('basics', () => {
   test('a denied location links to the settings', async () => {
     const { services } = await renderSetup('Startup');
     services.location.getCoarseLocation.mockResolvedValue({ status: 'denied' });
-    await press('Locate me');
-    await press('Open settings');
+    await pressControl('Locate me');
+    await pressControl('Open settings');
     expect(services.system.openSettings).toHaveBeenCalled();
   });
 
   test('changing the role keeps what was typed', async () => {
     await renderSetup('Startup');
-    await fill('Name', 'Gridwise');
-    await press('Back');
-    await press('Corporate', 'radio');
-    await press('Continue');
+    await fillInput('Name', 'Gridwise');
+    await pressControl('Back');
+    await pressControl('Corporate', 'radio');
+    await pressControl('Continue');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gridwise');
     expect(screen.getByRole('switch', { name: 'Open to all industries' })).toBeVisible();
   });
 
   test('logging out with a draft asks first', async () => {
     const { store } = await renderSetup('Startup');
-    await press('Back');
-    await press('Log out');
+    await pressControl('Back');
+    await pressControl('Log out');
     expect(screen.getByText(/unfinished profile will be erased/)).toBeVisible();
     expect(selectAppPhase(store.getState())).toBe('setup');
   });
@@ -108,32 +109,32 @@ describe('details', () => {
 
   test('going back shows the first step with its values', async () => {
     await renderDetails('Startup');
-    await press('Back');
+    await pressControl('Back');
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Gridwise');
   });
 
   test('an amount is written out when its field is left', async () => {
     await renderDetails('Startup');
-    await fill('Funding sought', '1,5 Mio');
+    await fillInput('Funding sought', '1,5 Mio');
     expect(screen.getByLabelText('Funding sought')).toHaveDisplayValue('1,500,000');
   });
 
   test('lowering the minimum clears the error of the maximum', async () => {
     await renderDetails('Investor');
-    await fill('Minimum in euros', '500k');
-    await fill('Maximum in euros', '100k');
+    await fillInput('Minimum in euros', '500k');
+    await fillInput('Maximum in euros', '100k');
     expect(screen.getByText("The maximum can't be below the minimum.")).toBeVisible();
-    await fill('Minimum in euros', '100k');
+    await fillInput('Minimum in euros', '100k');
     expect(screen.queryByText("The maximum can't be below the minimum.")).toBeNull();
   });
 
   test('removing a founder keeps the other one', async () => {
     const { store } = await renderDetails('Startup');
-    await fill('Full name', 'Mara Lindt');
-    await press('Add a founder');
+    await fillInput('Full name', 'Mara Lindt');
+    await pressControl('Add a founder');
     const secondFounder = within(screen.getByLabelText('Founder 2'));
     fireEvent.changeText(secondFounder.getByLabelText('Full name'), 'Jonas Reuter');
-    await press('Remove founder 1');
+    await pressControl('Remove founder 1');
     expect(getDraftValues(store).startup.founders).toEqual([
       { name: 'Jonas Reuter', role: '', bio: '' },
     ]);

@@ -80,7 +80,7 @@ export function ProfileSetupScreen({ navigation }: RootScreenProps<'ProfileSetup
       intro={<StepIntro step={step} kind={form.getValues('kind')} />}
       submitLabel={t(nextStep ? 'setup.next' : 'setup.finish')}
       needsImages={!nextStep}
-      onSubmit={() => void (nextStep ? openNextStep(nextStep) : profileForm.save('live'))}
+      onSubmit={() => (nextStep ? openNextStep(nextStep) : profileForm.save('live'))}
     />
   );
 }

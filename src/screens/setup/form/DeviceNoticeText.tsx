@@ -29,7 +29,7 @@ export function DeviceNoticeText({ notice }: Props) {
         icon={Settings}
         variant="secondary"
         isSmall
-        onPress={() => void system.openSettings()}
+        onPress={() => system.openSettings()}
       />
     </View>
   );

@@ -69,7 +69,13 @@ export function ImagePreview({ image, name, resizeMode, progress, onRetry }: Pro
           style={[styles.layer, styles.scrim]}
         >
           <Icon icon={RotateCw} color="onPrimary" />
-          <AppText variant="label" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText
+            variant="caption"
+            font="semiBold"
+            color="onPrimary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {t('common.retry')}
           </AppText>
         </Touchable>

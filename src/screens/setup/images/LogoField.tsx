@@ -43,7 +43,7 @@ export function LogoField({ control, uploads, onAdd }: Props) {
               name={t('setup.images.logo')}
               resizeMode="contain"
               progress={progress}
-              onRetry={() => void uploads.retryUpload('logo', logo)}
+              onRetry={() => uploads.retryUpload('logo', logo)}
             />
           </View>
           <View style={styles.side}>

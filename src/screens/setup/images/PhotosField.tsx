@@ -40,7 +40,7 @@ function PhotoTile({ photo, index, uploads, onMakeLead }: TileProps) {
         name={t('setup.images.photo', { number })}
         resizeMode="cover"
         progress={uploads.progressByKey[photo.key]}
-        onRetry={() => void uploads.retryUpload('photos', photo)}
+        onRetry={() => uploads.retryUpload('photos', photo)}
       />
       {isUploaded && index === 0 && (
         <View style={styles.leadTag}>

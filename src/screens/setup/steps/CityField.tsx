@@ -70,7 +70,7 @@ export function CityField({ city, onChange }: Props) {
           style={[styles.control, styles.city]}
         >
           <Icon icon={MapPin} size={19} color="textMuted" />
-          <AppText color={city ? 'text' : 'textMuted'} numberOfLines={2} style={styles.text}>
+          <AppText color={city ? 'text' : 'textMuted'} style={styles.text}>
             {text}
           </AppText>
         </Touchable>
@@ -78,7 +78,7 @@ export function CityField({ city, onChange }: Props) {
           label={t('setup.city.locate')}
           disabled={isLocating}
           aria-busy={isLocating}
-          onPress={() => void locateCity()}
+          onPress={locateCity}
           style={styles.control}
         >
           {isLocating ? (
@@ -113,5 +113,5 @@ const useStyles = createThemedStyles(colors => ({
   },
   control: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: 14 },
   city: { flex: 1, gap: 8, paddingRight: 0 },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: 8 },
 }));

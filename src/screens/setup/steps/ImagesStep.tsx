@@ -26,7 +26,7 @@ export function ImagesStep({ form, uploads }: Props) {
       <ImageSourceSheet
         isVisible={isSheetVisible}
         title={t(fieldName === 'logo' ? 'setup.images.addLogo' : 'setup.images.addPhotos')}
-        onSelect={source => void uploads.addImages(fieldName, source)}
+        onSelect={source => uploads.addImages(fieldName, source)}
         onClose={() => setIsSheetVisible(false)}
       />
     </>
