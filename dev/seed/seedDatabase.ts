@@ -81,7 +81,6 @@ export async function seedDatabase({
       await seedConversation(databaseUrl, accounts, conversation);
     }
   }
-  await getAccount(DELETED_MEMBER_NAME).api.request('DELETE', '/account');
 
   for (const { name } of TEST_LOGINS) {
     await seedInboundLikes(getAccount(name), getAccount);
@@ -89,6 +88,7 @@ export async function seedDatabase({
   // With this like, one swipe by the test startup shows a live match between two test logins.
   await likeAccount(getAccount('Voltaris Energy'), getAccount('Gridwise'));
 
+  await getAccount(DELETED_MEMBER_NAME).api.request('DELETE', '/account');
   await queryDatabase(databaseUrl, 'UPDATE communities SET active = false WHERE code = ANY($1)', [
     CLOSED_CODES,
   ]);
