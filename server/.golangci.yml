@@ -26,8 +26,8 @@ linters:
   exclusions:
     presets: [std-error-handling]
     rules:
-      # The client runs on any goroutine, where require must not stop the test.
-      - { path: internal/apitest/client.go, linters: [testifylint], text: require-error }
+      # The harness checks errors on other goroutines and in clean-ups, where require must not run.
+      - { path: internal/apitest/, linters: [testifylint], text: require-error }
   settings:
     exhaustive:
       # A map of an enumeration, such as the error-to-status table, must list every value.

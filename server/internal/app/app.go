@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"log/slog"
 	"net/http"
+	"net/url"
 	"sync/atomic"
 
 	"github.com/jackc/pgx/v5"
@@ -133,8 +134,11 @@ func newSenders(settings config.Config) (pushSender service.PushSender, mailSend
 }
 
 // parseRedisURL returns options under which a command fails at once while Redis is down.
-func parseRedisURL(url string) (*redis.Options, error) {
-	options, err := redis.ParseURL(url)
+func parseRedisURL(redisURL string) (*redis.Options, error) {
+	options, err := redis.ParseURL(redisURL)
+	if syntaxError, ok := errors.AsType[*url.Error](err); ok {
+		err = syntaxError.Err // The outer error quotes the URL with its password.
+	}
 	if err != nil {
 		return nil, fmt.Errorf("parse REDIS_URL: %w", err)
 	}

@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"roundmate/server/internal/apitest"
+	"roundmate/server/internal/app"
 	"roundmate/server/internal/config"
 	"roundmate/server/internal/domain"
 )
@@ -20,6 +21,16 @@ import (
 func newServerWithoutDatabase(t *testing.T) *apitest.Server {
 	t.Helper()
 	return apitest.NewServer(t, func(settings *config.Config) { settings.DatabaseURL = "postgres:///absent?host=" + t.TempDir() })
+}
+
+func TestInvalidRedisURLIsNamedWithoutItsPassword(t *testing.T) {
+	t.Parallel()
+	settings := config.Config{MediaDirectory: t.TempDir(), RedisURL: "redis://:hunter2@redis:port"}
+
+	_, err := app.New(t.Context(), settings, app.Dependencies{})
+
+	require.ErrorContains(t, err, "REDIS_URL")
+	assert.NotContains(t, err.Error(), "hunter2")
 }
 
 func TestHealthAnswersGetAndHead(t *testing.T) {

@@ -61,7 +61,7 @@ func Convert(ctx context.Context, content []byte) (map[domain.ImageSize][]byte, 
 	if err != nil {
 		return nil, domain.ErrInvalidImage
 	}
-	files := map[domain.ImageSize][]byte{}
+	files := make(map[domain.ImageSize][]byte, len(sizes))
 	for _, size := range sizes {
 		picture = removeTransparency(imaging.Fit(picture, size.maxEdgePixels, size.maxEdgePixels, imaging.CatmullRom))
 		var file bytes.Buffer
