@@ -1,7 +1,4 @@
 telemetry: off
-apis:
-  roundmate:
-    root: server/openapi.yaml
 extends:
   - recommended-strict
 rules:
