@@ -118,6 +118,11 @@ func (g generator) buildMember(isStartup bool, center location) member {
 	if g.isTrue(0.85) {
 		result.Location = g.buildLocation(center)
 	}
+	if g.isTrue(0.3) {
+		previous := g.buildMember(isStartup, center)
+		previous.ID, previous.Kind, previous.CreatedAt = result.ID, result.Kind, result.CreatedAt
+		result.Previous = &previous
+	}
 	return result
 }
 

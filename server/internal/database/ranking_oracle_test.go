@@ -37,6 +37,8 @@ type member struct {
 	TicketMinEur          int64
 	TicketMaxEur          int64
 	IsOpenToAllIndustries bool
+	// Previous is the state before an edit that followed the swipes, if there was one.
+	Previous *member
 }
 
 // word is a text as members type it, and without case, accents and punctuation.

@@ -114,65 +114,6 @@ func checkScenarios(t *testing.T, check func(*rapid.T, *apitest.Server, scenario
 	})
 }
 
-func storeScenario(t *rapid.T, server *apitest.Server, current scenario) {
-	batch := &pgx.Batch{}
-	for _, table := range []string{"filters", "swipes", "separations", "startup_details", "investor_details", "memberships", "profiles", "accounts"} {
-		batch.Queue("DELETE FROM " + table)
-	}
-	viewerID := current.Viewer.ID
-	queueMember(batch, current.Viewer)
-	queueSwipe := func(fromID, toID uuid.UUID, stored *swipe) {
-		if stored != nil {
-			batch.Queue("INSERT INTO swipes VALUES ($1, $2, $3, $4)", fromID, toID, stored.Decision, server.Clock.Now().Add(-stored.Age))
-		}
-	}
-	for _, other := range current.Others {
-		queueMember(batch, other)
-		history := current.Relations[other.ID]
-		if other.isStartup() != current.Viewer.isStartup() {
-			queueSwipe(viewerID, other.ID, history.Outbound)
-			queueSwipe(other.ID, viewerID, history.Inbound)
-		}
-		if history.IsSeparated {
-			batch.Queue("INSERT INTO separations VALUES ($1, $2), ($2, $1)", viewerID, other.ID)
-		}
-	}
-	require.NoError(t, server.Pool.SendBatch(t.Context(), batch).Close())
-
-	filter := current.Filter
-	_, err := server.App.Service.PutFilter(t.Context(), viewerID, domain.FilterInput{
-		Industries: &filter.Industries, Stages: &filter.Stages, RadiusKm: filter.RadiusKm,
-		AmountMinEur: filter.AmountMinEur, AmountMaxEur: filter.AmountMaxEur, CooperationModel: filter.CooperationModel,
-		CommunityID: filter.CommunityID, CountryCodes: &filter.CountryCodes, Keyword: filter.Keyword,
-	})
-	require.NoError(t, err)
-}
-
-func queueMember(batch *pgx.Batch, stored member) {
-	batch.Queue("INSERT INTO accounts (id, suspended_at) VALUES ($1, CASE WHEN $2 THEN now() END)", stored.ID, stored.IsSuspended)
-	for _, community := range stored.Communities {
-		batch.Queue("INSERT INTO memberships (profile_id, community_id) VALUES ($1, $2)", stored.ID, community.ID)
-	}
-	var lat, lng, countryCode any
-	if stored.Location != nil {
-		lat, lng, countryCode = stored.Location.Lat, stored.Location.Lng, stored.Location.CountryCode
-	}
-	batch.Queue(`
-		INSERT INTO profiles (
-			id, kind, status, has_been_live, name, tagline, city, country_code, lat, lng, industries,
-			cooperation_models, photo_ids, created_at, updated_at
-		) VALUES ($1, $2, $3, true, $4, '', $5, $5, $6, $7, $8, $9, '{}', $10, $10)`,
-		stored.ID, stored.Kind, stored.Status, joinWords(stored.Words[:1]), countryCode, lat, lng,
-		stored.Industries, stored.CooperationModels, stored.CreatedAt)
-	if stored.isStartup() {
-		batch.Queue("INSERT INTO startup_details VALUES ($1, $2, $3, $4)",
-			stored.ID, stored.Stage, stored.FundingSoughtEur, joinWords(stored.Words[1:]))
-	} else {
-		batch.Queue("INSERT INTO investor_details VALUES ($1, $2, $3, $4, '', $5, $6)",
-			stored.ID, stored.Stages, stored.TicketMinEur, stored.TicketMaxEur, joinWords(stored.Words[1:]), stored.IsOpenToAllIndustries)
-	}
-}
-
 // collectPages follows the cursors, and requires every page but the last to be full.
 func collectPages(t *rapid.T, limit int, loadPage func(cursor *string) ([]domain.Suggestion, *string)) []rankedMember {
 	ranked := []rankedMember{}

@@ -2,6 +2,7 @@ package database_test
 
 import (
 	"net/http"
+	"slices"
 	"sync"
 	"testing"
 
@@ -51,6 +52,26 @@ func TestRankingTablesEqualTheirSourcesAfterConcurrentChanges(t *testing.T) {
 	for table, view := range map[string]string{"ranking_profiles": "ranking_profile_sources", "ranking_postings": "ranking_posting_sources"} {
 		assert.Equal(t, server.CountRows(view), server.CountRows(table), table)
 		assert.Zero(t, server.CountRows("(TABLE "+view+" EXCEPT TABLE "+table+") AS missing"), table)
+	}
+}
+
+func TestStoredLikeScoreSurvivesSimultaneousEditsOfBothProfiles(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	startup, investor := server.NewStartup(), server.NewInvestor()
+	startup.Swipe(investor, domain.SwipeDecisionLike).RequireStatus(http.StatusOK)
+
+	for _, industry := range slices.Repeat([]string{"web3", "fintech"}, 10) {
+		var group sync.WaitGroup
+		for _, member := range []*apitest.Member{startup, investor} {
+			group.Go(func() {
+				_, err := server.Pool.Exec(t.Context(), "UPDATE profiles SET industries = ARRAY[$2] WHERE id = $1", member.ID, industry)
+				assert.NoError(t, err)
+			})
+		}
+		group.Wait()
+
+		require.Equal(t, 1, server.CountRows("swipes WHERE liker_score = 85"))
 	}
 }
 

@@ -142,13 +142,3 @@ SELECT
 FROM ranking_profiles AS viewer
 JOIN ranking_profiles AS candidate ON candidate.is_startup <> viewer.is_startup
 CROSS JOIN score_pair(viewer, candidate, viewer.community_ids && candidate.community_ids) AS points;
-
--- Returns the listed profiles whose like awaits an answer from viewer_id.
-CREATE FUNCTION list_pending_liker_ids(viewer_id uuid, passes_expired_until timestamptz) RETURNS SETOF uuid
-LANGUAGE sql STABLE PARALLEL SAFE
-AS $$
-    SELECT from_id FROM swipes
-    JOIN ranking_profiles AS liker ON liker.profile_id = swipes.from_id AND liker.is_listed
-    WHERE to_id = viewer_id AND decision = 'like'
-        AND from_id NOT IN (SELECT * FROM list_excluded_ids(viewer_id, passes_expired_until))
-$$;

@@ -13,14 +13,19 @@ ORDER BY score DESC, created_at DESC, candidate_id;
 
 -- name: ListInboundLikePairs :many
 SELECT * FROM profile_pairs
-WHERE viewer_id = @viewer_id
-    AND candidate_id IN (SELECT * FROM list_pending_liker_ids(@viewer_id, @passes_expired_until::timestamptz))
-    AND is_after((@start_score::integer, @start_created_at::timestamptz, @start_id::uuid), score, created_at, candidate_id)
-ORDER BY score DESC, created_at DESC, candidate_id
-LIMIT @row_limit;
+WHERE viewer_id = @viewer_id AND candidate_id = ANY(ARRAY(
+    SELECT pending.profile_id FROM list_pending_likes(@viewer_id, @passes_expired_until::timestamptz) AS pending
+    WHERE is_after(
+        (@start_score::integer, @start_created_at::timestamptz, @start_id::uuid),
+        pending.score, pending.created_at, pending.profile_id
+    )
+    ORDER BY pending.score DESC, pending.created_at DESC, pending.profile_id
+    LIMIT @row_limit::integer
+))
+ORDER BY score DESC, created_at DESC, candidate_id;
 
 -- name: CountInboundLikes :one
-SELECT count(*) FROM list_pending_liker_ids(@viewer_id::uuid, @passes_expired_until::timestamptz);
+SELECT count(*) FROM list_pending_likes(@viewer_id::uuid, @passes_expired_until::timestamptz);
 
 -- name: GetReadablePair :one
 SELECT * FROM profile_pairs
