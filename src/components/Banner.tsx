@@ -19,22 +19,24 @@ export function Banner({ icon, message, tone = 'tint', action }: Props) {
   return (
     <View role="status" aria-live="polite" style={[styles.banner, styles[tone]]}>
       <Icon icon={icon} size={17} color={accentColor} />
-      <AppText
-        variant="caption"
-        font="medium"
-        color={isInverse ? 'inverseText' : 'text'}
-        isCompact
-        style={styles.message}
-      >
-        {message}
-      </AppText>
-      {action && (
-        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="label" color={accentColor} isCompact>
-            {action.label}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={styles.content}>
+        <AppText
+          variant="caption"
+          font="medium"
+          color={isInverse ? 'inverseText' : 'text'}
+          isCompact
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && (
+          <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+            <AppText variant="label" color={accentColor} isCompact>
+              {action.label}
+            </AppText>
+          </Touchable>
+        )}
+      </View>
     </View>
   );
 }
@@ -49,6 +51,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   tint: { backgroundColor: colors.primaryTint },
   inverse: { backgroundColor: colors.inverseSurface },
-  message: { flex: 1, paddingVertical: 10 },
+  // An action that would squeeze the message below its basis wraps onto a line of its own.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  message: { flexGrow: 1, flexBasis: 130, paddingVertical: 10 },
   action: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget, justifyContent: 'center' },
 }));

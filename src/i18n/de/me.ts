@@ -64,6 +64,8 @@ export const me = {
       'Trag deine Website im Profil ein. Das Abzeichen erscheint, wenn deine bestätigte Adresse dieselbe Domain hat.',
     badgeNeedsDomain:
       'Es erscheint, wenn deine bestätigte Adresse die Domain deiner Website hat, also {{domain}}. Öffentliche Mail-Anbieter zählen nicht.',
+    addWebsite: 'Website hinzufügen',
+    changeWebsite: 'Website ändern',
     reminderTitle: 'Kein Match verpassen',
     reminderText:
       'Wenn wir dein Handy nicht erreichen, mailen wir dir zu ungesehenen Matches und Nachrichten, höchstens einmal pro Stunde.',
@@ -109,7 +111,7 @@ export const me = {
     done: 'Dein Konto ist gelöscht.',
   },
   credits: {
-    title: 'Danksagung',
+    title: 'Lizenzen und Dank',
     message: 'Roundmate baut auf der offenen Arbeit dieser Projekte auf. Danke!',
     outfit: 'Schrift der Outfit Project Authors. SIL Open Font License 1.1.',
     yeseva: 'Schrift der Yeseva One Project Authors. SIL Open Font License 1.1.',

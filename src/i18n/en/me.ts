@@ -64,6 +64,8 @@ export const me = {
       'Add your website to your profile. The badge appears when your verified address has the same domain.',
     badgeNeedsDomain:
       "It appears when your verified address has the domain of your website, {{domain}}. Public mail providers don't count.",
+    addWebsite: 'Add website',
+    changeWebsite: 'Change website',
     reminderTitle: 'No missed matches',
     reminderText:
       "If we can't reach your phone, we e-mail you about unseen matches and messages, at most once an hour.",

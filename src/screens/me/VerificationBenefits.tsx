@@ -57,14 +57,12 @@ export function VerificationBenefits({ isEmailVerified }: Props) {
         title={t(isBadgeMissing ? 'me.verifyEmail.badgeMissingTitle' : 'me.verifyEmail.badgeTitle')}
         text={getBadgeText()}
       />
-      {isBadgeMissing && (
-        <Button
-          label={t('me.card.edit')}
-          variant="secondary"
-          isSmall
-          onPress={() => navigation.navigate('EditProfile')}
-        />
-      )}
+      <Button
+        label={t(website === null ? 'me.verifyEmail.addWebsite' : 'me.verifyEmail.changeWebsite')}
+        variant="secondary"
+        isSmall
+        onPress={() => navigation.navigate('EditProfile')}
+      />
       <IconNote
         icon={Mail}
         title={t('me.verifyEmail.reminderTitle')}
