@@ -68,7 +68,8 @@ export async function insertMessages(
   count: number,
 ) {
   await backend.queryDatabase(
-    `WITH counted AS (UPDATE matches SET last_sequence_number = $3 WHERE id = $1)
+    `WITH counted AS (UPDATE matches SET last_sequence_number = $3 WHERE id = $1),
+          marked AS (UPDATE match_members SET read_sequence_number = $3 WHERE match_id = $1)
      INSERT INTO messages (match_id, sequence_number, sender_id, client_id, text, sent_at)
      SELECT $1, number, ($2::uuid[])[number / 3 % 2 + 1], number::text, 'Message ' || number,
             now() - ($3 - number) * interval '1 minute'

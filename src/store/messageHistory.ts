@@ -7,7 +7,15 @@ const MAX_GAP_LENGTH = 100;
 
 // A history is the cached messages of one match, ordered by `sequenceNumber`. It may have gaps.
 
+function getLastNumber(history: Message[]): number {
+  return history.at(-1)?.sequenceNumber ?? 0;
+}
+
+/** `additions` must be in order. */
 export function mergeMessages(history: Message[], additions: Message[]): Message[] {
+  if ((additions[0]?.sequenceNumber ?? Infinity) > getLastNumber(history)) {
+    return history.concat(additions);
+  }
   const addedNumbers = new Set(additions.map(message => message.sequenceNumber));
   return history
     .filter(message => !addedNumbers.has(message.sequenceNumber))
@@ -17,6 +25,10 @@ export function mergeMessages(history: Message[], additions: Message[]): Message
 
 /** Returns the last `sequenceNumber` before the first gap, or 0 for an empty history. */
 export function getContiguousEnd(history: Message[]): number {
+  const lastNumber = getLastNumber(history);
+  if (history[0]?.sequenceNumber === lastNumber - history.length + 1) {
+    return lastNumber;
+  }
   const beforeGap = history.find(
     (message, index) => history[index + 1]?.sequenceNumber !== message.sequenceNumber + 1,
   );
@@ -30,7 +42,7 @@ export function hasOlderMessages(history: Message[]): boolean {
 /** Returns the query for what `history` lacks up to `lastSequenceNumber`, or null if nothing. */
 export function getMissingQuery(history: Message[], lastSequenceNumber: number) {
   const contiguousEnd = getContiguousEnd(history);
-  const newestNumber = Math.max(lastSequenceNumber, history.at(-1)?.sequenceNumber ?? 0);
+  const newestNumber = Math.max(lastSequenceNumber, getLastNumber(history));
   const missingCount = newestNumber - contiguousEnd;
   const newestPage: MessageQuery = { limit: MESSAGE_PAGE_SIZE };
 

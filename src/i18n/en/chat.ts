@@ -7,6 +7,8 @@ export const chat = {
   inCommon: 'What you have in common',
   sayHello: 'Say hello and tell them what caught your eye.',
   message: 'Message',
+  ownMessage: 'Your message',
+  partnerMessage: 'Message from your match',
   send: 'Send',
   tooLong_one: '{{count, number}} character too many',
   tooLong_other: '{{count, number}} characters too many',

@@ -26,7 +26,7 @@ function MessageBubbleView(props: Props) {
   const content = (
     <>
       <View style={[styles.bubble, isOwn ? styles.ownBubble : styles.partnerBubble]}>
-        <MessageText text={text} isInteractive={!isFailed} />
+        <MessageText text={text} isOwn={isOwn} isInteractive={!isFailed} />
       </View>
       {endsGroup && <MessageFooter sentAt={sentAt} status={status} />}
     </>

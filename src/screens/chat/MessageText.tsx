@@ -6,11 +6,12 @@ import { splitLinks } from '../../utils/splitLinks';
 
 type Props = {
   text: string;
+  isOwn: boolean;
   /** Makes the text selectable and its links tappable. */
   isInteractive: boolean;
 };
 
-export function MessageText({ text, isInteractive }: Props) {
+export function MessageText({ text, isOwn, isInteractive }: Props) {
   const { t } = useTranslation();
   if (!isInteractive) {
     return <AppText>{text}</AppText>;
@@ -24,7 +25,7 @@ export function MessageText({ text, isInteractive }: Props) {
   }
 
   return (
-    <AppText selectable>
+    <AppText selectable accessibilityHint={t(isOwn ? 'chat.ownMessage' : 'chat.partnerMessage')}>
       {splitLinks(text).map((part, index) =>
         part.isLink ? (
           <AppText

@@ -17,6 +17,11 @@ const LOGO_SIZE = 62;
 const RING_INSET = 5;
 const TILE_PADDING = 6;
 
+/** Keeps the whole words that fit under a logo, unless they are as short as "The". */
+function shortenName(name: string): string {
+  return /^.{4,10}(?= |$)/.exec(name)?.[0] ?? name;
+}
+
 function NewMatchTile({ match: { id, partner, isSeen } }: { match: Match }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -32,7 +37,7 @@ function NewMatchTile({ match: { id, partner, isSeen } }: { match: Match }) {
         {!isSeen && <View style={styles.dot} />}
       </View>
       <AppText variant="caption" font="medium" align="center" numberOfLines={1} isCompact>
-        {partner.name}
+        {shortenName(partner.name)}
       </AppText>
     </Touchable>
   );

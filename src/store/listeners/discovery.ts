@@ -39,8 +39,20 @@ export function addDiscoveryListeners(startListening: StartListening): void {
 
   startListening({
     matcher: isAnyOf(loadDeck.fulfilled, refillDeck.fulfilled, profileSwiped, profileHidden),
-    effect: (_action, { dispatch, getState }) => {
+    effect: (_action, { dispatch }) => {
       void dispatch(refillDeck());
+    },
+  });
+
+  // An empty list cannot be scrolled, so nothing else would load its next page.
+  startListening({
+    matcher: isAnyOf(
+      loadInboundLikes.fulfilled,
+      loadMoreInboundLikes.fulfilled,
+      profileSwiped,
+      profileHidden,
+    ),
+    effect: (_action, { dispatch, getState }) => {
       if (getState().inboundLikes.suggestions.length === 0) {
         void dispatch(loadMoreInboundLikes());
       }
