@@ -54,7 +54,7 @@ func TestInboundLikesEqualThePlainFormula(t *testing.T) {
 	})
 }
 
-// A small database would otherwise answer most requests with the same method.
+// With the default max_scan_count, a database of this size always takes the scan.
 func TestEveryRankingMethodEqualsThePlainFormula(t *testing.T) {
 	t.Parallel()
 	checkScenarios(t, func(t *rapid.T, server *apitest.Server, current scenario) {
@@ -66,13 +66,14 @@ func TestEveryRankingMethodEqualsThePlainFormula(t *testing.T) {
 				start = all[offset-1]
 			}
 			expectedIDs := listIDs(all[offset:min(offset+limit, len(all))])
-			for _, maxRoundCount := range []int{0, 2, 100} {
+			// Buckets only, buckets and then the scan, and the scan only.
+			for _, maxScanCount := range []int{0, 1, 1_000_000} {
 				actualIDs := queryIDs(t, server, `
 					SELECT profile_id FROM rank_suggestions(
-						$1, $2, ($3::integer, $4::timestamptz, $5::uuid), $6, max_scan_count => 0, max_round_count => $7
+						$1, $2, ($3::integer, $4::timestamptz, $5::uuid), $6, max_scan_count => $7
 					)`, current.Viewer.ID, server.Clock.Now().Add(-domain.PassLifetime),
-					start.Score, time.UnixMilli(start.CreatedAt), start.ID, limit, maxRoundCount)
-				require.Equal(t, expectedIDs, actualIDs, "offset %d, max_round_count %d", offset, maxRoundCount)
+					start.Score, time.UnixMilli(start.CreatedAt), start.ID, limit, maxScanCount)
+				require.Equal(t, expectedIDs, actualIDs, "offset %d, max_scan_count %d", offset, maxScanCount)
 			}
 		}
 	})

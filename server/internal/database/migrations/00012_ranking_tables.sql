@@ -95,7 +95,9 @@ CREATE TABLE ranking_postings (
     lng                       double precision,
     is_open_to_all_industries boolean NOT NULL,
     country_code              text
-);
+)
+-- An index-only scan has to visit the table for each page that changed since the last vacuum.
+WITH (autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
 CREATE INDEX ranking_postings_profile_id ON ranking_postings (profile_id);
 -- The amounts are key columns so that the index scan itself can skip postings by amount.
 CREATE INDEX ranking_postings_bucket ON ranking_postings (

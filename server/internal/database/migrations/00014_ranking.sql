@@ -1,5 +1,5 @@
 -- +goose Up
--- Returns the exact top of the suggestions. docs/matching.md explains the two methods.
+-- rank_suggestions, at the end, is the entry point. docs/matching.md explains its two methods.
 
 -- Returns the listed profiles of the other side that the indexes of ranking_profiles cannot rule out.
 CREATE FUNCTION search_candidates(viewer ranking_profiles, filter ranking_filters)
@@ -107,18 +107,23 @@ AS $$
             WHEN viewer.is_startup THEN industry_count = 0
             ELSE industry_count >= greatest(count_bits(industry_subset), 1)
                 AND (filter.stage_mask IS NULL OR stage_bit & filter.stage_mask <> 0)
+                -- A filtered industry is a shared one, or one of the startup's other industries.
+                AND (filter.industry_mask IS NULL OR industry_subset & filter.industry_mask <> 0
+                    OR filter.industry_mask & ~viewer.industry_mask <> 0 AND industry_count > count_bits(industry_subset))
         END
 $$;
 
--- Returns the scores at which to try filling a page: the bounds of the large buckets, and a step
--- below each, at which the amount still has to fit.
+-- Returns the scores at which to try filling a page: the bounds of the large buckets, a step below
+-- each at which the amount still has to fit, and 0.
 CREATE FUNCTION list_min_scores(buckets ranking_bucket[], filter ranking_filters, start ranking_position)
 RETURNS SETOF integer
 LANGUAGE sql IMMUTABLE
 AS $$
-    SELECT DISTINCT least(max_score - step, start.score)
+    SELECT least(greatest(max_score - step, 0), start.score)
     FROM unnest(buckets), unnest(ARRAY[0, 10]) AS step
     WHERE has_amount AND community_id = coalesce(filter.community_id, get_public_community_id())
+    UNION
+    SELECT 0
 $$;
 
 -- Returns the top of the candidates that score min_score or more.
@@ -133,15 +138,19 @@ AS $$
     -- extract it from the composite value again for every posting.
     FROM unnest(ARRAY[viewer]) AS own,
         unnest(ARRAY[filter]) AS own_filter,
-        unnest(buckets) AS bucket,
+        unnest(buckets) AS bucket
+        -- The range that a candidate must intersect to reach min_score, or NULL.
+        LEFT JOIN LATERAL (
+            SELECT own.amount_min_eur, own.amount_max_eur
+        ) AS required ON bucket.max_score_outside_amount < min_score,
         LATERAL (
             SELECT points.score, posting.created_at, posting.profile_id
             FROM ranking_postings AS posting,
                 score_pair(ROW(own.*)::ranking_profiles, posting, bucket.community_id <> get_public_community_id()) AS points
             WHERE posting.bucket_key = bucket.bucket_key
                 AND posting.community_id = bucket.community_id
-                AND posting.amount_max_eur >= CASE WHEN bucket.max_score_outside_amount < min_score THEN own.amount_min_eur ELSE 0 END
-                AND posting.amount_min_eur <= CASE WHEN bucket.max_score_outside_amount < min_score THEN own.amount_max_eur ELSE 2147483647 END
+                AND posting.amount_max_eur >= greatest(required.amount_min_eur, own_filter.amount_min_eur, 0)
+                AND posting.amount_min_eur <= least(required.amount_max_eur, own_filter.amount_max_eur, 2147483647)
                 -- Skips the postings of candidates that belong to a better bucket.
                 AND posting.industry_mask & own.industry_mask = bucket.industry_subset
                 AND posting.stage_mask & own.stage_mask & ~bucket.stage_bit = 0
@@ -167,11 +176,11 @@ AS $$
 $$;
 
 -- Returns the row_limit suggestions that follow start, or no rows for a viewer who was never live.
--- max_scan_count and max_round_count only choose the method; every method gives the same rows.
+-- max_scan_count only chooses the method; both methods give the same rows.
 -- +goose StatementBegin
 CREATE FUNCTION rank_suggestions(
     viewer_id uuid, passes_expired_until timestamptz, start ranking_position, row_limit integer,
-    max_scan_count integer DEFAULT 2000, max_round_count integer DEFAULT 8
+    max_scan_count bigint DEFAULT 2000
 ) RETURNS SETOF ranking_position
 LANGUAGE plpgsql STABLE
 -- Planning a round takes longer than running it, and its best plan never changes.
@@ -193,13 +202,13 @@ BEGIN
     buckets := ARRAY(SELECT bucket FROM list_buckets(viewer, filter) AS bucket);
     candidate_count := estimate_candidate_count(viewer, filter);
 
-    FOR min_score IN SELECT * FROM list_min_scores(buckets, filter, start) ORDER BY 1 DESC LIMIT max_round_count LOOP
+    FOR min_score IN SELECT * FROM list_min_scores(buckets, filter, start) ORDER BY 1 DESC LOOP
         EXIT WHEN candidate_count <= max_scan_count;
         page := ARRAY(
             SELECT hit FROM rank_by_buckets(viewer, filter, passes_expired_until, start, row_limit, buckets, min_score) AS hit
         );
         -- A full page is exact, because every other candidate ranks lower.
-        IF cardinality(page) = row_limit THEN
+        IF cardinality(page) = row_limit OR min_score = 0 THEN
             RETURN QUERY SELECT * FROM unnest(page);
             RETURN;
         END IF;
