@@ -6,6 +6,8 @@ import { ToastHost } from '../../components/ToastHost';
 import { selectAppPhase } from '../../store';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
+jest.useFakeTimers();
+
 async function openConfirmation() {
   const app = await renderWithApp(
     <>

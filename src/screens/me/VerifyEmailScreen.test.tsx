@@ -6,6 +6,8 @@ import { renderWithApp } from '../../../test/render';
 import { ToastHost } from '../../components/ToastHost';
 import { VerifyEmailScreen } from './VerifyEmailScreen';
 
+jest.useFakeTimers();
+
 function renderScreen(backend = createFakeBackend()) {
   return renderWithApp(
     <>
