@@ -29,13 +29,13 @@ func TestMailedCodeVerifiesAddress(t *testing.T) {
 
 func TestVerificationAtDomainOfWebsiteShowsOnProfile(t *testing.T) {
 	f := newRunningFixture(t)
-	f.Exec("UPDATE accounts SET email = 'mara@voltaic-grid.de' WHERE id = $1", f.startup.ID)
-	f.startup.Profile.Website = new("www.voltaic-grid.de")
+	f.Exec("UPDATE accounts SET email = 'mara@voltaic.example' WHERE id = $1", f.startup.ID)
+	f.startup.Profile.Website = new("www.voltaic.example")
 	require.Nil(t, apitest.Decode[domain.OwnProfile](f.startup.Put("/profile", f.startup.Profile), http.StatusOK).VerifiedDomain)
 
 	confirmVerification(f.startup, f.receiveCode(f.requestVerification)).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, new("voltaic-grid.de"), apitest.Decode[domain.OwnProfile](f.startup.Get("/profile"), http.StatusOK).VerifiedDomain)
+	assert.Equal(t, new("voltaic.example"), apitest.Decode[domain.OwnProfile](f.startup.Get("/profile"), http.StatusOK).VerifiedDomain)
 }
 
 func TestWrongCodeLeavesAddressUnverified(t *testing.T) {

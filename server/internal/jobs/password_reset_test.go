@@ -2,8 +2,8 @@ package jobs_test
 
 import (
 	"net/http"
+	"slices"
 	"strings"
-	"sync"
 	"testing"
 	"time"
 
@@ -42,6 +42,11 @@ func (f fixture) receiveResetCode() string {
 
 func (f fixture) confirmReset(email, code string) *apitest.Response {
 	return f.Anonymous().Post("/auth/password-reset/confirm", domain.PasswordResetConfirmation{Email: email, Code: code, Password: newPassword})
+}
+
+func (f fixture) confirmResetConcurrently(code string, requestCount int) []*apitest.Response {
+	confirm := func() *apitest.Response { return f.confirmReset(f.startup.Email, code) }
+	return apitest.SendConcurrently(slices.Repeat([]func() *apitest.Response{confirm}, requestCount)...)
 }
 
 func (f fixture) logInAsStartup(password string) *apitest.Response {
@@ -109,14 +114,9 @@ func TestResetCodeWorksOnce(t *testing.T) {
 	f := newRunningFixture(t)
 	code := f.receiveResetCode()
 
-	statuses := make([]int, 4)
-	var confirmations sync.WaitGroup
-	for index := range statuses {
-		confirmations.Go(func() { statuses[index] = f.confirmReset(f.startup.Email, code).Status })
-	}
-	confirmations.Wait()
+	responses := f.confirmResetConcurrently(code, 4)
 
-	assert.ElementsMatch(t, []int{200, 400, 400, 400}, statuses)
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusBadRequest: 3}, apitest.CountStatuses(responses))
 }
 
 func TestResetCodeExpiresAfterFifteenMinutes(t *testing.T) {
@@ -136,11 +136,7 @@ func TestResetCodeAllowsFiveAttempts(t *testing.T) {
 
 	for wrongCount, expectedStatus := range map[int]int{4: http.StatusOK, 5: http.StatusBadRequest} {
 		code := f.receiveResetCode()
-		var guesses sync.WaitGroup
-		for range wrongCount {
-			guesses.Go(func() { f.confirmReset(f.startup.Email, "1"+code) })
-		}
-		guesses.Wait()
+		f.confirmResetConcurrently("1"+code, wrongCount)
 
 		f.confirmReset(f.startup.Email, code).RequireStatus(expectedStatus)
 	}

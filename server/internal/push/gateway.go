@@ -89,7 +89,9 @@ func NewGateway(gatewayURL string) (*Gateway, error) {
 		return nil, errors.New("PUSH_GATEWAY_URL must be an http or https URL")
 	}
 	address.Path = strings.TrimSuffix(strings.TrimRight(address.Path, "/"), endpointPath) + endpointPath
-	return &Gateway{endpoint: address.String(), client: &http.Client{Timeout: requestTimeout}}, nil
+	transport := http.DefaultTransport.(*http.Transport).Clone()
+	transport.MaxIdleConnsPerHost = transport.MaxIdleConns // The default of 2 reconnects for most concurrent pushes.
+	return &Gateway{endpoint: address.String(), client: &http.Client{Transport: transport, Timeout: requestTimeout}}, nil
 }
 
 // Send posts notification to the gateway.

@@ -18,7 +18,6 @@ import (
 )
 
 const (
-	pingInterval     = 25 * time.Second
 	handshakeTimeout = 10 * time.Second
 	queryTimeout     = 10 * time.Second
 )
@@ -69,7 +68,7 @@ func (h *Handler) OpenSocket(w http.ResponseWriter, r *http.Request, principal d
 	ctx := context.WithoutCancel(r.Context())
 	go func() {
 		defer release()
-		opened.serve(conn, pingInterval, func(content []byte) { h.handleFrame(ctx, opened, content) })
+		opened.serve(conn, func(content []byte) { h.handleFrame(ctx, opened, content) })
 	}()
 	return nil
 }

@@ -21,6 +21,8 @@ const (
 	framesPerSecond = 100
 	frameBurst      = 500
 
+	pingInterval          = 25 * time.Second
+	idleTimeout           = 60 * time.Second
 	writeTimeout          = 10 * time.Second
 	closeHandshakeTimeout = time.Second
 )
@@ -60,15 +62,15 @@ func (s *socket) enqueue(frame []byte) {
 }
 
 // serve runs the one reader and the one writer of conn, and returns after it has closed conn.
-func (s *socket) serve(conn *websocket.Conn, pingInterval time.Duration, handleFrame func(content []byte)) {
+func (s *socket) serve(conn *websocket.Conn, handleFrame func(content []byte)) {
 	readerDone := make(chan struct{})
 	go func() {
 		defer close(readerDone)
 		defer s.close(errDisconnected)
-		s.readFrames(conn, 2*pingInterval, handleFrame)
+		s.readFrames(conn, handleFrame)
 	}()
 
-	if s.writeFrames(conn, pingInterval) == nil {
+	if s.writeFrames(conn) == nil {
 		// Closing a TCP connection with unread input resets it, which can discard the close frame.
 		select {
 		case <-readerDone:
@@ -81,7 +83,7 @@ func (s *socket) serve(conn *websocket.Conn, pingInterval time.Duration, handleF
 }
 
 // readFrames returns when conn fails or closes, or when the client is silent for idleTimeout.
-func (s *socket) readFrames(conn *websocket.Conn, idleTimeout time.Duration, handleFrame func(content []byte)) {
+func (s *socket) readFrames(conn *websocket.Conn, handleFrame func(content []byte)) {
 	extendDeadline := func() error { return conn.SetReadDeadline(time.Now().Add(idleTimeout)) }
 	conn.SetPongHandler(func(string) error { return extendDeadline() })
 	conn.SetReadLimit(frameMaxBytes)
@@ -100,7 +102,7 @@ func (s *socket) readFrames(conn *websocket.Conn, idleTimeout time.Duration, han
 }
 
 // writeFrames writes frames and pings until the socket is asked to close, and then the close frame.
-func (s *socket) writeFrames(conn *websocket.Conn, pingInterval time.Duration) error {
+func (s *socket) writeFrames(conn *websocket.Conn) error {
 	pings := time.NewTicker(pingInterval)
 	defer pings.Stop()
 	for s.lifetime.Err() == nil {
