@@ -43,7 +43,7 @@ func (s *Server) DeleteQueue() {
 
 	ctx, queue := context.Background(), s.GetQueueName()
 	client.SRem(ctx, "asynq:queues", queue)
-	for keys := client.Scan(ctx, 0, "asynq:{"+queue+"}:*", 1000).Iterator(); keys.Next(ctx); {
-		client.Del(ctx, keys.Val())
+	for key := range client.Scan(ctx, 0, "asynq:{"+queue+"}:*", 1000).Iterator().Vals(ctx) {
+		client.Del(ctx, key)
 	}
 }

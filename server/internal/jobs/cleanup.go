@@ -14,16 +14,15 @@ const (
 // runCleanup deletes expired data at start and then periodically. Each step is idempotent, so
 // processes need no coordination.
 func (r *Runner) runCleanup(ctx context.Context) {
-	ticker := r.Clock.NewTicker(cleanupInterval)
-	defer ticker.Stop()
 	for {
+		nextCleanup := r.Clock.After(cleanupInterval)
 		if err := r.removeExpiredData(ctx); err != nil && ctx.Err() == nil {
 			r.Logger.ErrorContext(ctx, "cleanup failed", "error", err)
 		}
 		select {
 		case <-ctx.Done():
 			return
-		case <-ticker.Chan():
+		case <-nextCleanup:
 		}
 	}
 }

@@ -20,10 +20,8 @@ const (
 
 func (r *Runner) runRelay(ctx context.Context) {
 	client := asynq.NewClientFromRedisClient(r.Redis)
-	ticker := r.Clock.NewTicker(pollInterval)
-	defer ticker.Stop()
 	for {
-		wakeUps := r.Signal
+		nextPoll, wakeUps := r.Clock.After(pollInterval), r.Signal
 		if err := r.relayBatch(ctx, client); err != nil && ctx.Err() == nil {
 			r.Logger.WarnContext(ctx, "jobs not relayed", "error", err)
 			wakeUps = nil // During an outage, retry once per pollInterval and not after every commit.
@@ -32,7 +30,7 @@ func (r *Runner) runRelay(ctx context.Context) {
 		case <-ctx.Done():
 			return
 		case <-wakeUps:
-		case <-ticker.Chan():
+		case <-nextPoll:
 		}
 	}
 }

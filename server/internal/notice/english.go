@@ -11,7 +11,7 @@ var english = Texts{
 
 Open Roundmate to reply.
 
-You can turn these e-mails off in the app, with the notifications switch under Me.
+You can turn these e-mails off in the app, under Me, with the Notifications switch.
 `,
 
 	passwordResetSubject: "Reset your Roundmate password",

@@ -11,7 +11,7 @@ var german = Texts{
 
 Öffne Roundmate, um zu antworten.
 
-Du kannst diese E-Mails in der App abschalten, mit dem Schalter für Benachrichtigungen unter „Ich“.
+Du kannst diese E-Mails in der App abschalten, unter „Ich“ mit dem Schalter „Mitteilungen“.
 `,
 
 	passwordResetSubject: "Setze dein Roundmate-Passwort zurück",

@@ -14,16 +14,15 @@ const sessionCheckInterval = 5 * time.Second
 // WatchSessions closes the sockets of inactive sessions until ctx ends. It covers what has no
 // event: a suspension by the operator, and a log-out on another process while Redis is down.
 func (h *Handler) WatchSessions(ctx context.Context) {
-	ticker := h.clock.NewTicker(sessionCheckInterval)
-	defer ticker.Stop()
 	for {
+		nextCheck := h.clock.After(sessionCheckInterval)
+		if err := h.closeInactiveSessions(ctx); err != nil && ctx.Err() == nil {
+			h.logger.WarnContext(ctx, "sessions of sockets not checked", "error", err)
+		}
 		select {
 		case <-ctx.Done():
 			return
-		case <-ticker.Chan():
-		}
-		if err := h.closeInactiveSessions(ctx); err != nil && ctx.Err() == nil {
-			h.logger.WarnContext(ctx, "sessions of sockets not checked", "error", err)
+		case <-nextCheck:
 		}
 	}
 }
