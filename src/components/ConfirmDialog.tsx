@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
+import { AppModal } from './AppModal';
 import { Button } from './Button';
 import { DialogCard } from './DialogCard';
 import { IconCircle } from './IconCircle';
@@ -15,6 +15,8 @@ type Props = {
   isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Called once the dialog has left the screen. iOS can dismiss a sheet below it only then. */
+  onDismissed?: () => void;
 };
 
 export function ConfirmDialog({
@@ -27,22 +29,21 @@ export function ConfirmDialog({
   isLoading,
   onConfirm,
   onCancel,
+  onDismissed,
 }: Props) {
   const { t } = useTranslation();
   return (
-    <Modal
-      visible={isVisible}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
+    <AppModal
+      isVisible={isVisible}
+      label={title}
       animationType="fade"
-      aria-label={title}
       onRequestClose={onCancel}
+      onDismissed={onDismissed}
     >
       <DialogCard title={title} message={message} illustration={<IconCircle icon={icon} />}>
         <Button label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
       </DialogCard>
-    </Modal>
+    </AppModal>
   );
 }

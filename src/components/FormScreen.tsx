@@ -4,9 +4,8 @@ import {
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, SCREEN_MARGIN } from '../theme';
-import { Footer, FOOTER_PADDING } from './Footer';
+import { Footer, useFooterInset } from './Footer';
 import { Screen } from './Screen';
 
 type Props = PropsWithChildren<{
@@ -21,7 +20,7 @@ const ERROR_CLEARANCE = 64;
 /** A scrolling form that keeps the focused field and `footer` above the keyboard. */
 export function FormScreen({ header, footer, scrollViewRef, children }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const footerInset = useFooterInset();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <Screen>
@@ -34,7 +33,7 @@ export function FormScreen({ header, footer, scrollViewRef, children }: Props) {
       >
         {children}
       </KeyboardAwareScrollView>
-      <KeyboardStickyView offset={{ opened: Math.max(insets.bottom - FOOTER_PADDING, 0) }}>
+      <KeyboardStickyView offset={{ opened: footerInset }}>
         <Footer
           style={styles.footer}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}

@@ -1,5 +1,5 @@
-import { type PropsWithChildren, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { type PropsWithChildren, useEffect, useState } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -12,6 +12,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, radii } from '../theme';
+import { AppModal } from './AppModal';
+import { useFooterInset } from './Footer';
 import { SheetHeader } from './SheetHeader';
 
 type Props = PropsWithChildren<{
@@ -26,7 +28,7 @@ type Props = PropsWithChildren<{
   isFullHeight?: boolean;
 }>;
 
-const TRANSITION_DURATION_MS = 240;
+export const SHEET_TRANSITION_MS = 240;
 
 export function Sheet({
   isVisible,
@@ -39,6 +41,7 @@ export function Sheet({
 }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const footerInset = useFooterInset();
   const isMotionReduced = useReducedMotion();
   const progress = useSharedValue(0);
   const dragOffset = useSharedValue(0);
@@ -47,27 +50,19 @@ export function Sheet({
     setIsPresented(true);
   }
 
-  const finishDismissal = useEffectEvent(() => {
-    setIsPresented(false);
-    // Only iOS dismisses a Modal asynchronously, and reports it through `onDismiss`.
-    if (Platform.OS !== 'ios') {
-      onDismissed?.();
-    }
-  });
-
   useEffect(() => {
     if (!isPresented) {
       return;
     }
     progress.set(
       withTiming(isVisible ? 1 : 0, {
-        duration: TRANSITION_DURATION_MS,
+        duration: SHEET_TRANSITION_MS,
         easing: Easing.out(Easing.cubic),
         reduceMotion: ReduceMotion.Never,
       }),
     );
     if (!isVisible) {
-      const timer = setTimeout(() => finishDismissal(), TRANSITION_DURATION_MS);
+      const timer = setTimeout(() => setIsPresented(false), SHEET_TRANSITION_MS);
       return () => clearTimeout(timer);
     }
   }, [isVisible, isPresented, progress]);
@@ -85,14 +80,11 @@ export function Sheet({
   );
 
   return (
-    <Modal
-      visible={isPresented}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
+    <AppModal
+      isVisible={isPresented}
+      label={title}
       onRequestClose={onClose}
-      onDismiss={Platform.OS === 'ios' ? onDismissed : undefined}
+      onDismissed={onDismissed}
     >
       <GestureHandlerRootView>
         <Animated.View style={[styles.backdrop, backdropStyle]}>
@@ -105,6 +97,7 @@ export function Sheet({
         </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-footerInset}
           style={[styles.container, { paddingTop: insets.top + 12 }]}
         >
           <Animated.View
@@ -116,7 +109,7 @@ export function Sheet({
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </AppModal>
   );
 }
 

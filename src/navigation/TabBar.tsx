@@ -3,7 +3,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Layers from 'lucide-react-native/icons/layers';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { CountBadge } from '../components/CountBadge';
 import { Icon } from '../components/Icon';
@@ -14,12 +14,18 @@ import type { TabParamList } from './routes';
 
 const TAB_ICONS = { Discover: Layers, Matches: MessageCircle, Me: CircleUserRound };
 
+/** The home bar of iOS leaves a margin within its inset. Android's navigation bar does not. */
+const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 6;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const matchBadgeCount = useAppSelector(selectMatchBadgeCount);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom - 6, 0) }]}>
+    <View
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom - INSET_OVERLAP, 0) }]}
+    >
       {state.routes.map((route, index) => {
         const tabName = route.name as keyof TabParamList;
         const name = t(`tabs.${tabName}`);
@@ -38,7 +44,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             }}
             style={styles.tab}
           >
-            <View>
+            <View style={styles.icon}>
               <Icon icon={TAB_ICONS[tabName]} size={24} color={color} />
               <CountBadge count={count} style={styles.badge} />
             </View>
@@ -60,5 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 4 },
+  // In a column, Yoga would wrap the badge's text at the width of the icon.
+  icon: { flexDirection: 'row' },
   badge: { position: 'absolute', top: -6, left: 15 },
 }));

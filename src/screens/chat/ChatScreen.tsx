@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
-import { Footer, FOOTER_PADDING } from '../../components/Footer';
+import { Footer, useFooterInset } from '../../components/Footer';
 import { LoadFailure } from '../../components/LoadFailure';
 import { Screen } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -30,7 +29,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {
   const { matchId } = route.params;
   const { t } = useTranslation();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const footerInset = useFooterInset();
   const dispatch = useAppDispatch();
   const match = useAppSelector(state => selectMatch(state, matchId));
   const status = useAppSelector(state => selectChatStatus(state, matchId));
@@ -63,8 +62,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      // The keyboard covers the home bar, so the footer needs no inset while it is open.
-      keyboardVerticalOffset={-Math.max(insets.bottom - FOOTER_PADDING, 0)}
+      keyboardVerticalOffset={-footerInset}
       style={styles.container}
     >
       <Screen>

@@ -1,6 +1,6 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { limits } from '../../api/generated/limits';
 import { AppText } from '../../components/AppText';
 import { ErrorText } from '../../components/ErrorText';
@@ -34,6 +34,7 @@ export function Composer({ matchId }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(state => selectChatDraft(state, matchId));
 
@@ -43,6 +44,11 @@ export function Composer({ matchId }: Props) {
     remainingCount < 0
       ? t('chat.tooLong', { count: -remainingCount })
       : validateText(draft, { maxLength: limits.messageMaxLength });
+
+  // iOS measures the previous text when `value` is reset, so an empty input is held to one line.
+  const lineScale = Math.min(Math.max(fontScale, 1), maxFontScales.text);
+  const maxLineCount = draft === '' ? lineScale : MAX_VISIBLE_LINE_COUNT;
+  const maxHeight = Math.ceil(maxLineCount * typography.body.lineHeight) + 2 * VERTICAL_PADDING;
 
   return (
     <View style={styles.composer}>
@@ -62,7 +68,7 @@ export function Composer({ matchId }: Props) {
           multiline
           value={draft}
           onChangeText={text => dispatch(chatDraftChanged({ matchId, text }))}
-          style={styles.input}
+          style={[styles.input, { maxHeight }]}
         />
         <IconButton
           icon={SendHorizontal}
@@ -83,7 +89,6 @@ const useStyles = createThemedStyles(colors => ({
     ...typography.body,
     flex: 1,
     minHeight: sizes.touchTarget,
-    maxHeight: MAX_VISIBLE_LINE_COUNT * typography.body.lineHeight + 2 * VERTICAL_PADDING,
     paddingHorizontal: 16,
     paddingTop: VERTICAL_PADDING,
     paddingBottom: VERTICAL_PADDING,

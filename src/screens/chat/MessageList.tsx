@@ -76,8 +76,15 @@ export function MessageList({ match }: Props) {
     setIsAtBottom(distance <= layoutMeasurement.height * BOTTOM_THRESHOLD);
   }
 
+  // FlashList stops following the end when the keyboard takes more than BOTTOM_THRESHOLD.
+  function keepEndVisible() {
+    if (isAtBottom) {
+      listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
-    <View style={styles.container}>
+    <View onLayout={keepEndVisible} style={styles.container}>
       <FlashList
         ref={listRef}
         data={entries}

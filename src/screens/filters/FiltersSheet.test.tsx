@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
 import { createFakeBackend, failWith } from '../../../test/fakeBackend';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
@@ -52,4 +52,21 @@ test("Android's back button asks before it discards changes", async () => {
   fireEvent(screen.UNSAFE_getAllByType(Modal)[0], 'requestClose');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('discarding closes the sheet only after its dialog has left the screen', async () => {
+  await renderSheet();
+  await pressControl('Seed');
+  await pressControl('Close');
+  jest.useFakeTimers();
+
+  fireEvent.press(screen.getByLabelText('Discard'));
+  if (Platform.OS === 'ios') {
+    act(() => jest.advanceTimersByTime(1000));
+    act(() => screen.UNSAFE_getAllByType(Modal)[1].props.onDismiss());
+  }
+  expect(screen.getByLabelText('Apply')).toBeOnTheScreen();
+
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByLabelText('Apply')).toBeNull();
 });

@@ -2,16 +2,15 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { ErrorText } from '../../components/ErrorText';
-import { Footer } from '../../components/Footer';
 import { Sheet } from '../../components/Sheet';
+import { SheetBody } from '../../components/SheetBody';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { useLanguage } from '../../i18n';
 import { emptyFilter, saveFilter, selectFilter, useAppDispatch, useAppSelector } from '../../store';
-import { SCREEN_MARGIN } from '../../theme';
 import { FilterFields } from './FilterFields';
 import { toFilter, toFilterValues } from './filterForm';
 
@@ -19,13 +18,16 @@ type Props = {
   onDismissed: () => void;
 };
 
+/** `discarding` lasts while the dialog leaves: iOS cannot dismiss a sheet that presents one. */
+type Phase = 'editing' | 'confirmingDiscard' | 'discarding' | 'closed';
+
 /** Opens when it mounts, with the stored filter. */
 export function FiltersSheet({ onDismissed }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectFilter);
-  const [phase, setPhase] = useState<'editing' | 'confirmingDiscard' | 'closed'>('editing');
+  const [phase, setPhase] = useState<Phase>('editing');
   const form = useForm({ mode: 'onTouched', defaultValues: toFilterValues(filter, language) });
   const { isDirty } = form.formState;
 
@@ -47,27 +49,32 @@ export function FiltersSheet({ onDismissed }: Props) {
       onClose={() => setPhase(isDirty ? 'confirmingDiscard' : 'closed')}
       onDismissed={onDismissed}
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <FilterFields form={form} />
-      </ScrollView>
-      <Footer>
-        <ErrorText message={error} />
-        <View style={styles.buttons}>
-          <Button
-            label={t('filters.reset')}
-            variant="secondary"
-            isDisabled={isSubmitting}
-            onPress={resetFilter}
-            style={styles.reset}
-          />
-          <Button
-            label={t('filters.apply')}
-            isLoading={isSubmitting}
-            onPress={submit}
-            style={styles.apply}
-          />
+      <SheetBody
+        footer={
+          <>
+            <ErrorText message={error} />
+            <View style={styles.buttons}>
+              <Button
+                label={t('filters.reset')}
+                variant="secondary"
+                isDisabled={isSubmitting}
+                onPress={resetFilter}
+                style={styles.reset}
+              />
+              <Button
+                label={t('filters.apply')}
+                isLoading={isSubmitting}
+                onPress={submit}
+                style={styles.apply}
+              />
+            </View>
+          </>
+        }
+      >
+        <View style={styles.fields}>
+          <FilterFields form={form} />
         </View>
-      </Footer>
+      </SheetBody>
       <ConfirmDialog
         isVisible={phase === 'confirmingDiscard'}
         icon={SlidersHorizontal}
@@ -75,15 +82,16 @@ export function FiltersSheet({ onDismissed }: Props) {
         message={t('filters.discardMessage')}
         confirmLabel={t('filters.discard')}
         cancelLabel={t('filters.keepEditing')}
-        onConfirm={() => setPhase('closed')}
+        onConfirm={() => setPhase('discarding')}
         onCancel={() => setPhase('editing')}
+        onDismissed={() => phase === 'discarding' && setPhase('closed')}
       />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: 18, paddingHorizontal: SCREEN_MARGIN, paddingBottom: 16 },
+  fields: { gap: 18, paddingBottom: 12 },
   buttons: { flexDirection: 'row', gap: 10 },
   reset: { flexGrow: 1, flexShrink: 1 },
   apply: { flexGrow: 3, flexShrink: 1 },

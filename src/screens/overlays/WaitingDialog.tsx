@@ -1,7 +1,8 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, Modal, Platform, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { AppModal } from '../../components/AppModal';
 import { Button } from '../../components/Button';
 import { DialogCard } from '../../components/DialogCard';
 import {
@@ -62,15 +63,9 @@ export function WaitingDialog() {
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{card}</FullWindowOverlay>
   ) : (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancelCalls}
-    >
+    <AppModal isVisible label={title} onRequestClose={cancelCalls}>
       {card}
-    </Modal>
+    </AppModal>
   );
 }
 

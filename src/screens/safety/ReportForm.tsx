@@ -1,7 +1,6 @@
-import { useEffect, useRef } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { limits } from '../../api/generated/limits';
 import { type ReportReason, reportReasonValues } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
@@ -27,19 +26,9 @@ export function ReportForm({ form: { control, handleSubmit }, onSubmit }: Props)
     rules: { required: t('safety.report.reasonRequired') },
   });
   const maxLength = limits.reportNoteMaxLength;
-  const scrollViewRef = useRef<ScrollView>(null);
-
-  // The keyboard shrinks the sheet, and the note is its last field.
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
-    return () => subscription.remove();
-  }, []);
 
   return (
     <SheetBody
-      scrollViewRef={scrollViewRef}
       footer={
         <>
           <ErrorText message={fieldState.error?.message} />

@@ -1,13 +1,13 @@
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import { AppText } from '../../../components/AppText';
 import { Footer } from '../../../components/Footer';
 import { ListRow } from '../../../components/ListRow';
 import { SearchBox } from '../../../components/SearchBox';
-import { Sheet } from '../../../components/Sheet';
+import { Sheet, SHEET_TRANSITION_MS } from '../../../components/Sheet';
 import { useLanguage } from '../../../i18n';
 import { SCREEN_MARGIN } from '../../../theme';
 import {
@@ -34,6 +34,13 @@ function CitySearch({ canRemove, onSelect }: SearchProps) {
   const [query, setQuery] = useState('');
   const results = searchCities(query);
   const hasQuery = query.trim().length >= MIN_QUERY_LENGTH;
+  const inputRef = useRef<TextInput>(null);
+
+  // On Android `autoFocus` opens no keyboard, since it runs before a Modal's window has the focus.
+  useEffect(() => {
+    const timer = setTimeout(() => inputRef.current?.focus(), SHEET_TRANSITION_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   function describeResult({ city, landmarkName }: CitySearchResult): string {
     const country = getCountryName(city.countryCode, language);
@@ -43,11 +50,11 @@ function CitySearch({ canRemove, onSelect }: SearchProps) {
   return (
     <>
       <SearchBox
+        ref={inputRef}
         label={t('setup.city.search')}
         value={query}
         onChangeText={setQuery}
         onSubmitEditing={() => results[0] && onSelect(results[0].city)}
-        autoFocus
         style={styles.search}
       />
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.results}>
