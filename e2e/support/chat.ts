@@ -81,17 +81,22 @@ export async function insertMessages(
 /** Gives `member` the partners "Partner 1" to "Partner <count>", each with one message. */
 export async function insertMatches(backend: Backend, member: Member, count: number) {
   await backend.queryDatabase(
-    `WITH pairs AS (
-       SELECT number, id, least($1::uuid, id) || '_' || greatest($1::uuid, id) AS match_id,
-              now() - number * interval '1 hour' AS at
-       FROM (SELECT number, gen_random_uuid() AS id FROM generate_series(1, $2::integer) AS number) ids
+    `WITH partners AS (
+       SELECT number, gen_random_uuid() AS id, now() - number * interval '1 hour' AS at
+       FROM generate_series(1, $1::integer) AS number
      ), new_accounts AS (
-       INSERT INTO accounts (id) SELECT id FROM pairs
-     ), new_profiles AS (
-       INSERT INTO profiles (id, kind, status, has_been_live, name, tagline, industries,
-                             cooperation_models, photo_ids, created_at, updated_at)
-       SELECT id, 'investor', 'paused', true, 'Partner ' || number, '', '{climate}', '{}', '{}', at, at
-       FROM pairs
+       INSERT INTO accounts (id) SELECT id FROM partners
+     )
+     INSERT INTO profiles (id, kind, status, has_been_live, name, tagline, industries,
+                           cooperation_models, photo_ids, created_at, updated_at)
+     SELECT id, 'investor', 'paused', true, 'Partner ' || number, '', '{climate}', '{}', '{}', at, at
+     FROM partners`,
+    [count],
+  );
+  await backend.queryDatabase(
+    `WITH pairs AS (
+       SELECT id, created_at AS at, least($1::uuid, id) || '_' || greatest($1::uuid, id) AS match_id
+       FROM profiles WHERE name LIKE 'Partner %'
      ), new_matches AS (
        INSERT INTO matches (id, created_at, last_message_at, last_sequence_number)
        SELECT match_id, at, at, 1 FROM pairs
@@ -102,6 +107,6 @@ export async function insertMatches(backend: Backend, member: Member, count: num
      INSERT INTO match_members (match_id, profile_id, partner_id, is_seen, last_message_at)
      SELECT match_id, $1::uuid, id, true, at FROM pairs
      UNION ALL SELECT match_id, id, $1::uuid, true, at FROM pairs`,
-    [member.id, count],
+    [member.id],
   );
 }

@@ -1,4 +1,4 @@
-export { isRefusal, toApiFailure, type ApiFailure, type Refusal } from '../api/failure';
+export { isRefusal, toApiFailure, type ApiFailure } from '../api/failure';
 export {
   changePassword,
   confirmEmailVerification,
@@ -31,7 +31,7 @@ export {
   selectCommunities,
   selectCommunitiesStatus,
 } from './communitiesSlice';
-export { createAppStore, type AppStore } from './createAppStore';
+export { createAppStore } from './createAppStore';
 export {
   likeNoticeSeen,
   openDeck,
@@ -109,7 +109,6 @@ export {
   undoLastPass,
   unmatch,
 } from './queuedActions';
-export type { RootState } from './rootReducer';
 export {
   confirmPasswordReset,
   deleteAccount,
@@ -118,11 +117,9 @@ export {
   requestPasswordReset,
   selectAppPhase,
   selectHasSessionExpired,
-  selectUserId,
   signUp,
-  type AppPhase,
 } from './sessionSlice';
-export type { AppDispatch, AppThunk } from './thunks';
+export type { AppThunk } from './thunks';
 export {
   loadProfile,
   openProfile,
