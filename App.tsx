@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -11,16 +11,17 @@ import { WaitingDialog } from './src/screens/overlays/WaitingDialog';
 import { RecoveryBoundary } from './src/screens/recovery/RecoveryBoundary';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
-import { createAppStore, selectLanguage, useAppSelector } from './src/store';
+import { type AppStore, selectLanguage, useAppSelector } from './src/store';
 import { useIsDarkScheme } from './src/theme';
 
 type Props = {
   services: Services;
+  /** Created once per process: Android mounts `App` again whenever it recreates the activity. */
+  store: AppStore;
   renderWelcomeFooter?: WelcomeFooterRenderer;
 };
 
-export function App({ services, renderWelcomeFooter }: Props) {
-  const [store] = useState(() => createAppStore(services));
+export function App({ services, store, renderWelcomeFooter }: Props) {
   const isDarkScheme = useIsDarkScheme();
   return (
     <ServicesContext value={services}>

@@ -3,6 +3,7 @@ import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createNativeServices } from './src/services/native/nativeServices';
+import { createAppStore } from './src/store';
 
 // The condition is a constant, so a build without Firebase does not bundle it.
 const crashReporter = BUILD_CONFIG.hasFirebase
@@ -21,5 +22,6 @@ const services = createNativeServices(
   },
   crashReporter,
 );
+const store = createAppStore(services);
 
-AppRegistry.registerComponent(appName, () => () => <App services={services} />);
+AppRegistry.registerComponent(appName, () => () => <App services={services} store={store} />);

@@ -1,14 +1,10 @@
+import type { ComponentProps } from 'react';
 import { App } from '../App';
-import type { Services } from '../src/services/types';
 import { TestLoginButtons } from './TestLoginButtons';
 
-type Props = {
-  services: Services;
-};
+type Props = Pick<ComponentProps<typeof App>, 'services' | 'store'>;
 
 /** The app with one-tap test logins on its Welcome screen. */
-export function DevApp({ services }: Props) {
-  return (
-    <App services={services} renderWelcomeFooter={logIn => <TestLoginButtons onLogIn={logIn} />} />
-  );
+export function DevApp(props: Props) {
+  return <App {...props} renderWelcomeFooter={logIn => <TestLoginButtons onLogIn={logIn} />} />;
 }

@@ -2,6 +2,7 @@
 import { AppRegistry, Platform } from 'react-native';
 import { name as appName } from '../app.json';
 import { createNativeServices } from '../src/services/native/nativeServices';
+import { createAppStore } from '../src/store';
 import { requestNotificationPermission } from '../src/services/native/push';
 import { DEFAULT_PORTS } from './defaultPorts';
 import { DevApp } from './DevApp';
@@ -23,5 +24,6 @@ const services = {
       requestPermission: requestNotificationPermission,
     }),
 };
+const store = createAppStore(services);
 
-AppRegistry.registerComponent(appName, () => () => <DevApp services={services} />);
+AppRegistry.registerComponent(appName, () => () => <DevApp services={services} store={store} />);

@@ -1,6 +1,7 @@
 // Entry point of the browser preview.
 import { createElement } from 'react';
 import { createRoot } from 'react-dom/client';
+import { createAppStore } from '../../src/store';
 import { DevApp } from '../DevApp';
 import { getElement } from './dom';
 import { createBrowserServices } from './services/browserServices';
@@ -19,7 +20,8 @@ function renderDesktop(root: HTMLElement): void {
 async function renderApp(root: HTMLElement): Promise<void> {
   // Fonts are linked into the native app, so text never renders in a fallback font.
   await Promise.all([...document.fonts].map(font => font.load()));
-  createRoot(root).render(createElement(DevApp, { services: createBrowserServices() }));
+  const services = createBrowserServices();
+  createRoot(root).render(createElement(DevApp, { services, store: createAppStore(services) }));
 }
 
 const root = getElement('root', HTMLDivElement);

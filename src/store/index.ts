@@ -31,7 +31,7 @@ export {
   selectCommunities,
   selectCommunitiesStatus,
 } from './communitiesSlice';
-export { createAppStore } from './createAppStore';
+export { createAppStore, type AppStore } from './createAppStore';
 export {
   likeNoticeSeen,
   openDeck,
