@@ -116,6 +116,7 @@ test('"Resume" on the paused banner sets the profile live', async () => {
   backend.on('GET /profile', buildOwnProfile({ status: 'paused' }));
   await renderWithApp(<DiscoverScreen />, { backend });
 
+  fireEvent.press(screen.getByRole('button', { name: 'Got it' }));
   fireEvent.press(screen.getByRole('button', { name: 'Resume' }));
   await act(flushPromises);
 
