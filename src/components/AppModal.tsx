@@ -1,5 +1,5 @@
 import { type PropsWithChildren, useEffect, useEffectEvent, useRef } from 'react';
-import { Modal, type ModalProps, Platform } from 'react-native';
+import { Keyboard, Modal, type ModalProps, Platform } from 'react-native';
 
 type Props = PropsWithChildren<{
   isVisible: boolean;
@@ -20,7 +20,10 @@ export function AppModal({ isVisible, label, onDismissed, ...modalProps }: Props
   const reportDismissal = useEffectEvent(() => onDismissed?.());
 
   useEffect(() => {
-    if (!hasDismissEvent && wasVisible.current && !isVisible) {
+    if (isVisible) {
+      // A focused input below would make a ScrollView in the modal consume the first tap.
+      Keyboard.dismiss();
+    } else if (wasVisible.current && !hasDismissEvent) {
       reportDismissal();
     }
     wasVisible.current = isVisible;

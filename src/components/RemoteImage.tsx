@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Image, type ImageProps, StyleSheet } from 'react-native';
 import type { ImageSize } from '../api/generated/schema';
 import { useServices } from '../services/ServicesContext';
@@ -14,13 +14,30 @@ type Props = Pick<ImageProps, 'resizeMode' | 'style'> & {
 
 /** A decorative image from the server that fills its parent. */
 export function RemoteImage({ path, size, fallback, resizeMode = 'cover', style }: Props) {
-  const { config } = useServices();
+  const { config, connectivity } = useServices();
   const [failedPath, setFailedPath] = useState<string | null>(null);
+
+  // A tab stays mounted, so an image that failed offline loads again on reconnect.
+  useEffect(() => {
+    if (failedPath === null) {
+      return;
+    }
+    let wasOffline = false;
+    return connectivity.subscribe(isOnline => {
+      if (isOnline && wasOffline) {
+        setFailedPath(null);
+      }
+      wasOffline = !isOnline;
+    });
+  }, [connectivity, failedPath]);
+
   if (path === null || path === failedPath) {
     return fallback;
   }
   return (
     <Image
+      // iOS would show the previous image of a recycled row until the new one has loaded.
+      key={path}
       aria-hidden
       accessibilityIgnoresInvertColors
       source={{ uri: getMediaUrl(config.apiUrl, path, size) }}

@@ -17,6 +17,9 @@ const TAB_ICONS = { Discover: Layers, Matches: MessageCircle, Me: CircleUserRoun
 /** The home bar of iOS leaves a margin within its inset. Android's navigation bar does not. */
 const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 6;
 
+/** iOS has no tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -35,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Touchable
             key={tabName}
-            role="tab"
+            role={TAB_ROLE}
             label={count > 0 ? t('tabs.withBadge', { name, count }) : name}
             aria-selected={isSelected}
             onPress={() => {
@@ -44,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             }}
             style={styles.tab}
           >
-            <View style={styles.icon}>
+            <View>
               <Icon icon={TAB_ICONS[tabName]} size={24} color={color} />
               <CountBadge count={count} style={styles.badge} />
             </View>
@@ -66,7 +69,5 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.background,
   },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 9, paddingBottom: 4 },
-  // In a column, Yoga would wrap the badge's text at the width of the icon.
-  icon: { flexDirection: 'row' },
   badge: { position: 'absolute', top: -6, left: 15 },
 }));

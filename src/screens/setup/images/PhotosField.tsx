@@ -116,7 +116,14 @@ export function PhotosField({ control, uploads, onAdd }: Props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', rowGap: 10 },
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    // Yoga ignores `aspectRatio` when it stretches the items of a wrapping row.
+    alignItems: 'flex-start',
+    rowGap: 10,
+  },
   tile: {
     width: '31.4%',
     aspectRatio: 0.8,
