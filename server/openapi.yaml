@@ -5,6 +5,7 @@ info:
   description: >-
     JSON in camelCase. Timestamps are epoch milliseconds. Media URLs are paths relative to
     the server. Text is trimmed, and then its length is counted in Unicode code points.
+    In a request body, a null field counts as omitted and an unknown field is ignored.
     Operations with an empty `security` list are public; every other operation answers 401
     `unauthorized` without a valid access token.
 

@@ -75,24 +75,70 @@ func TestBodyThatIsNoJSONObjectIsRejected(t *testing.T) {
 	}
 }
 
+// putEditedProfile sends the member's profile with one replacement in its JSON text.
+func putEditedProfile(t *testing.T, member *apitest.Member, original, replacement string) *apitest.Response {
+	t.Helper()
+	body, err := json.Marshal(member.Profile)
+	require.NoError(t, err)
+	require.Contains(t, string(body), original)
+	return member.SendBytes(http.MethodPut, "/profile", "application/json", []byte(strings.Replace(string(body), original, replacement, 1)))
+}
+
+func TestBodyWithInvalidUTF8IsRejected(t *testing.T) {
+	t.Parallel()
+
+	putEditedProfile(t, apitest.NewServer(t).NewStartup(), "Berlin", "K\xF6ln").
+		RequireError(http.StatusBadRequest, domain.ErrorCodeValidationFailed)
+}
+
 func TestFieldNameInOtherLetterCaseDoesNotBypassSchema(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).NewAccount()
 
-	account := apitest.Decode[domain.Account](member.Patch("/account", json.RawMessage(`{"LANGUAGE": "xx"}`)), http.StatusOK)
+	response := putEditedProfile(t, apitest.NewServer(t).NewStartup(), `"stage":"seed"`, `"stage":"seed","STAGE":"unknown"`)
 
-	assert.Equal(t, domain.LanguageEn, account.Language)
+	assert.Equal(t, domain.StageSeed, apitest.Decode[domain.OwnProfile](response, http.StatusOK).Startup.Stage)
+}
+
+func TestUnknownFieldIsIgnored(t *testing.T) {
+	t.Parallel()
+
+	putEditedProfile(t, apitest.NewServer(t).NewStartup(), "{", `{"unknown":["\u0000"],`).RequireStatus(http.StatusOK)
+}
+
+func TestNullOptionalFieldCountsAsOmitted(t *testing.T) {
+	t.Parallel()
+
+	putEditedProfile(t, apitest.NewServer(t).NewInvestor(), `"investor":{`, `"startup":null,"investor":{"thesis":null,`).
+		RequireStatus(http.StatusOK)
+}
+
+func TestNullRequiredFieldIsFieldError(t *testing.T) {
+	t.Parallel()
+
+	putEditedProfile(t, apitest.NewServer(t).NewStartup(), "1500000", "null").
+		RequireFields(domain.FieldErrors{"startup.fundingSoughtEur": "required"})
+}
+
+func TestOversizedListHasOneError(t *testing.T) {
+	t.Parallel()
+
+	putEditedProfile(t, apitest.NewServer(t).NewStartup(), `"founders":[`, `"founders":[`+strings.Repeat("{},", 30_000)).
+		RequireFields(domain.FieldErrors{"startup.founders": "too_many"})
+}
+
+func TestAmountMayHaveExponent(t *testing.T) {
+	t.Parallel()
+
+	response := putEditedProfile(t, apitest.NewServer(t).NewStartup(), "1500000", "2.5e6")
+
+	assert.EqualValues(t, 2_500_000, apitest.Decode[domain.OwnProfile](response, http.StatusOK).Startup.FundingSoughtEur)
 }
 
 func TestAmountBeyondInt64IsFieldError(t *testing.T) {
 	t.Parallel()
-	member := apitest.NewServer(t).NewStartup()
-	body, err := json.Marshal(member.Profile)
-	require.NoError(t, err)
 
-	response := member.Put("/profile", json.RawMessage(strings.Replace(string(body), "1500000", "1e30", 1)))
-
-	assert.Contains(t, apitest.Decode[struct{ Fields domain.FieldErrors }](response, http.StatusBadRequest).Fields, "startup.fundingSoughtEur")
+	putEditedProfile(t, apitest.NewServer(t).NewStartup(), "1500000", "1e30").
+		RequireFields(domain.FieldErrors{"startup.fundingSoughtEur": "invalid"})
 }
 
 func TestOversizedJSONBodyIsRejected(t *testing.T) {
