@@ -5,6 +5,7 @@ import (
 	"net/mail"
 	"strings"
 	"time"
+	"unicode"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
@@ -20,9 +21,15 @@ type Principal struct {
 	ExpiresAt time.Time
 }
 
-// NormalizeEmail returns the form in which an address is stored and compared.
+// NormalizeEmail returns the form in which an address is stored and compared. It removes the
+// invisible format characters, such as direction marks, that an address can carry when it is pasted.
 func NormalizeEmail(email string) string {
-	return strings.ToLower(TrimText(email))
+	return TrimText(strings.Map(func(character rune) rune {
+		if unicode.Is(unicode.Cf, character) {
+			return -1
+		}
+		return unicode.ToLower(character)
+	}, email))
 }
 
 // CleanEmail normalizes value and checks that it is a bare address at a domain name.

@@ -28,6 +28,10 @@ func TestCleanEmail(t *testing.T) {
 	}
 }
 
+func TestNormalizeEmailRemovesInvisibleCharacters(t *testing.T) {
+	assert.Equal(t, "ada@voltaic.io", domain.NormalizeEmail("\u202A Ada\u200B@voltaic.io\u202C"))
+}
+
 func TestCheckPassword(t *testing.T) {
 	for password, expected := range map[string]domain.FieldErrorCode{
 		"":                      "required",

@@ -5,6 +5,10 @@ import (
 	"math"
 )
 
+// A coordinate of a smaller magnitude is stored as 0. Its square in the haversine formula can
+// underflow, which PostgreSQL reports as an error.
+const coordinateEpsilon = 1e-9
+
 // Normalize cleans and validates the input.
 func (in *ProfileInput) Normalize() error {
 	return in.Clean().Err()
@@ -30,26 +34,29 @@ func (in *ProfileInput) Clean() FieldErrors {
 
 func (in *ProfileInput) cleanLocation(fields FieldErrors) {
 	fields.CleanOptionalLine("city", &in.City, CityMaxLength)
-	fields.CleanOptionalLine("countryCode", &in.CountryCode, CityMaxLength)
-	if in.City == nil && in.Lat == nil && in.Lng == nil && in.CountryCode == nil {
+	if in.City == nil && in.Lat == nil && in.Lng == nil {
+		in.CountryCode = nil
 		return
 	}
+	fields.CleanOptionalLine("countryCode", &in.CountryCode, CityMaxLength)
 	if in.City == nil {
 		fields.Add("city", FieldErrorCodeRequired)
 	}
 	if in.CountryCode != nil {
 		fields.CleanCountryCode("countryCode", in.CountryCode)
 	}
-	fields.checkCoordinate("lat", in.Lat, 90)
-	fields.checkCoordinate("lng", in.Lng, 180)
+	fields.cleanCoordinate("lat", in.Lat, 90)
+	fields.cleanCoordinate("lng", in.Lng, 180)
 }
 
-func (f FieldErrors) checkCoordinate(path string, degrees *float64, maxDegrees float64) {
+func (f FieldErrors) cleanCoordinate(path string, degrees *float64, maxDegrees float64) {
 	switch {
 	case degrees == nil:
 		f.Add(path, FieldErrorCodeRequired)
 	case math.Abs(*degrees) > maxDegrees:
 		f.Add(path, FieldErrorCodeOutOfRange)
+	case math.Abs(*degrees) < coordinateEpsilon:
+		*degrees = 0
 	}
 }
 

@@ -121,3 +121,19 @@ func TestProfileInputIsNormalized(t *testing.T) {
 	assert.Nil(t, input.Website)
 	assert.Equal(t, []domain.Industry{"energy", "climate"}, input.Industries)
 }
+
+func TestCountryAliasIsResolved(t *testing.T) {
+	input := buildStartupInput()
+	input.CountryCode = new("uk")
+
+	assert.Empty(t, input.Clean())
+	assert.Equal(t, new("GB"), input.CountryCode)
+}
+
+func TestRemovingLocationRemovesCountry(t *testing.T) {
+	input := buildStartupInput()
+	input.City, input.Lat, input.Lng, input.CountryCode = nil, nil, nil, new("DE")
+
+	assert.Empty(t, input.Clean())
+	assert.Nil(t, input.CountryCode)
+}

@@ -84,13 +84,16 @@ func (f FieldErrors) CleanOptionalLine(path string, value **string, maxLength in
 	}
 }
 
-// CleanCountryCode upper-cases value and checks that it is an ISO 3166-1 alpha-2 code.
+// CleanCountryCode checks that value is an ISO 3166-1 alpha-2 code. It upper-cases value and
+// resolves an alias, such as UK for GB.
 func (f FieldErrors) CleanCountryCode(path string, value *string) {
-	*value = strings.ToUpper(TrimText(*value))
+	*value = TrimText(*value)
 	region, err := language.ParseRegion(*value)
 	if err != nil || len(*value) != 2 || !region.IsCountry() {
 		f.Add(path, FieldErrorCodeInvalid)
+		return
 	}
+	*value = region.Canonicalize().String()
 }
 
 // CheckCount checks the length of a list.

@@ -18,7 +18,7 @@ var mailProviderFile string
 // mailProviders is sorted. The first line of the file is a comment.
 var mailProviders = strings.Split(strings.TrimSpace(mailProviderFile), "\n")[1:]
 
-var schemePattern = regexp.MustCompile(`^[A-Za-z]+://`)
+var originPattern = regexp.MustCompile(`^[A-Za-z]+://[^/?#]*`)
 
 // cleanWebsite turns a typed address into an http or https URL with a lower-case host.
 func (f FieldErrors) cleanWebsite(path string, value **string) {
@@ -27,7 +27,7 @@ func (f FieldErrors) cleanWebsite(path string, value **string) {
 		return
 	}
 	address := **value
-	if !schemePattern.MatchString(address) {
+	if !originPattern.MatchString(address) {
 		address = "https://" + address
 	}
 	website, err := url.Parse(address)
@@ -38,8 +38,8 @@ func (f FieldErrors) cleanWebsite(path string, value **string) {
 		return
 	}
 	// URL.String would percent-encode an internationalized host.
-	origin := website.Scheme + "://" + website.Host
-	**value = strings.ToLower(origin) + address[min(len(origin), len(address)):]
+	origin := originPattern.FindString(address)
+	**value = strings.ToLower(website.Scheme+"://"+website.Host) + address[len(origin):]
 	f.CleanText(path, *value, 1, WebsiteMaxLength)
 }
 

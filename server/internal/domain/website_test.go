@@ -15,6 +15,7 @@ func TestWebsiteIsNormalized(t *testing.T) {
 		" WWW.Voltaic.IO/Team?ref=App ":    "https://www.voltaic.io/Team?ref=App",
 		"HTTP://voltaic.io:8080/":          "http://voltaic.io:8080/",
 		"München-Labs.de/über":             "https://münchen-labs.de/über",
+		"m%C3%BCnchen-labs.de/team":        "https://münchen-labs.de/team",
 		"voltaic.io/?next=https://a.b.org": "https://voltaic.io/?next=https://a.b.org",
 	} {
 		input := buildStartupInput()

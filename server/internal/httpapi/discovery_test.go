@@ -79,6 +79,15 @@ func TestSuggestionHasDistanceButNoCoordinates(t *testing.T) {
 	assert.NotContains(t, string(startup.Get("/discover").Body), "48.137")
 }
 
+func TestCoordinatesCloseToZeroHaveADistance(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	investor := server.NewInvestor(func(input *domain.ProfileInput) { input.Lat, input.Lng = new(0.0), new(0.0) })
+	server.NewStartup(func(input *domain.ProfileInput) { input.Lat, input.Lng = new(1e-200), new(-5e-324) })
+
+	assert.Equal(t, new(0), investor.ListSuggestions()[0].DistanceKm)
+}
+
 func TestEqualScoresListTheNewestProfileFirst(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
