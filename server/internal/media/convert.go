@@ -24,13 +24,17 @@ const ContentType = "image/jpeg"
 const (
 	// sourceMaxEdgePixels admits an unscaled 12-megapixel photo, and bounds the decoder's memory.
 	sourceMaxEdgePixels = 4096
-	jpegQuality         = 86
+	// jpegScanMaxCount bounds the decoder's time: a scan of 35 bytes can visit every pixel.
+	// Progressive encoders write about 10 scans.
+	jpegScanMaxCount = 100
+	jpegQuality      = 86
 	// lightLuminance is the mean luminance, of 255, above which an image is illegible on white.
 	lightLuminance = 225
 )
 
 var (
 	sourceContentTypes = []string{"image/jpeg", "image/png", "image/webp"}
+	jpegScanMarker     = []byte{0xFF, 0xDA}
 	darkBackground     = color.NRGBA{R: 0x18, G: 0x13, B: 0x1A, A: 0xFF}
 
 	// Each size is scaled from the one before it.
@@ -49,7 +53,7 @@ var (
 
 // Convert returns an upright, opaque JPEG without metadata in each size. It never enlarges.
 func Convert(ctx context.Context, content []byte) (map[domain.ImageSize][]byte, error) {
-	if err := checkHeader(content); err != nil {
+	if err := checkSource(content); err != nil {
 		return nil, err
 	}
 	if err := conversions.Acquire(ctx, 1); err != nil {
@@ -73,18 +77,21 @@ func Convert(ctx context.Context, content []byte) (map[domain.ImageSize][]byte, 
 	return files, nil
 }
 
-// checkHeader checks the format and the dimensions without decoding the pixels.
-func checkHeader(content []byte) error {
+// checkSource checks the format, the dimensions and the scan count without decoding the pixels.
+func checkSource(content []byte) error {
 	if !slices.Contains(sourceContentTypes, http.DetectContentType(content)) {
 		return domain.ErrInvalidImage
 	}
-	header, _, err := image.DecodeConfig(bytes.NewReader(content))
+	header, format, err := image.DecodeConfig(bytes.NewReader(content))
 	if err != nil || min(header.Width, header.Height) < 1 {
 		return domain.ErrInvalidImage
 	}
 	if max(header.Width, header.Height) > sourceMaxEdgePixels {
 		return domain.ErrImageDimensionsTooLarge.WithMessage(
 			"file has %d×%d pixels; the limit is %d per edge", header.Width, header.Height, sourceMaxEdgePixels)
+	}
+	if format == "jpeg" && bytes.Count(content, jpegScanMarker) > jpegScanMaxCount {
+		return domain.ErrInvalidImage.WithMessage("file has more than %d JPEG scans", jpegScanMaxCount)
 	}
 	return nil
 }

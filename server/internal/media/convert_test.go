@@ -123,6 +123,20 @@ func TestConvertRejectsDeclaredDimensionsBeforeDecoding(t *testing.T) {
 	assert.ErrorIs(t, err, domain.ErrImageDimensionsTooLarge)
 }
 
+func TestConvertLimitsJPEGScanCount(t *testing.T) {
+	var file bytes.Buffer
+	require.NoError(t, jpeg.Encode(&file, image.NewGray(image.Rect(0, 0, 8, 8)), nil))
+	scanStart, scanEnd := bytes.Index(file.Bytes(), []byte{0xFF, 0xDA}), file.Len()-2
+	convertWithScans := func(scanCount int) error {
+		scans := bytes.Repeat(file.Bytes()[scanStart:scanEnd], scanCount)
+		_, err := media.Convert(t.Context(), slices.Concat(file.Bytes()[:scanStart], scans, file.Bytes()[scanEnd:]))
+		return err
+	}
+
+	require.NoError(t, convertWithScans(100))
+	assert.ErrorIs(t, convertWithScans(101), domain.ErrInvalidImage)
+}
+
 func TestConvertRejectsOtherFormatsAndTruncatedFiles(t *testing.T) {
 	picture := drawLeftHalf(40, 40, color.Black, color.White)
 	var animation bytes.Buffer
