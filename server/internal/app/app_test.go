@@ -130,9 +130,7 @@ func TestShutdownWaitsForRequestInProgress(t *testing.T) {
 	require.NoError(t, err)
 	response := make(chan *apitest.Response, 1)
 	go func() { response <- member.Put("/profile", member.Profile) }()
-	apitest.WaitUntil(t, "the request waits for the lock", func() bool {
-		return s.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == 1
-	})
+	s.WaitForLockWaiters(1)
 
 	go s.Stop()
 	apitest.WaitUntil(t, "the listener is closed", func() bool { return getText(t, s.URL+"/unknown") == "" })

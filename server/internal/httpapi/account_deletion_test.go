@@ -90,7 +90,7 @@ func TestDeletionEndsEverySession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	other := startSession(s, member)
+	other := member.LogIn()
 
 	deleteAccount(member)
 

@@ -40,9 +40,9 @@ func TestPushTokenMovesToSessionThatRegistersIt(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	previous, next := s.NewAccount(), s.NewAccount()
-	putPushToken(previous.Client, "T").RequireStatus(http.StatusNoContent)
+	previous.RegisterDevice("T")
 
-	putPushToken(next.Client, "T").RequireStatus(http.StatusNoContent)
+	next.RegisterDevice("T")
 
 	assert.Equal(t, 1, s.CountRows("device_tokens"))
 	assert.Equal(t, 1, s.CountRows("device_tokens WHERE session_id = $1", next.SessionID))
@@ -67,9 +67,9 @@ func TestSessionHoldsOnlyItsLatestPushToken(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	putPushToken(member.Client, "old").RequireStatus(http.StatusNoContent)
+	member.RegisterDevice("old")
 
-	putPushToken(member.Client, "new").RequireStatus(http.StatusNoContent)
+	member.RegisterDevice("new")
 
 	assert.Equal(t, 1, s.CountRows("device_tokens"))
 	assert.Equal(t, 1, s.CountRows("device_tokens WHERE push_token = 'new'"))
@@ -90,20 +90,37 @@ func TestPushTokenLengthLimit(t *testing.T) {
 func TestPushTokenEndsWithItsSession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	session := startSession(s, s.NewAccount())
-	putPushToken(s.WithToken(session.AccessToken), "T").RequireStatus(http.StatusNoContent)
+	session := s.NewAccount().LogIn()
+	s.WithToken(session.AccessToken).RegisterDevice("T")
 
 	logOut(s, session)
 
 	assert.Zero(t, s.CountRows("device_tokens"))
 }
 
+func TestLogOutDuringPushTokenRegistrationDoesNotDeadlock(t *testing.T) {
+	t.Parallel()
+	s := apitest.NewServer(t)
+	session := s.NewAccount().LogIn()
+	client := s.WithToken(session.AccessToken)
+	client.RegisterDevice("old")
+
+	responses := s.SendInLockOrder("SELECT FROM device_tokens FOR UPDATE",
+		func() *apitest.Response { return putPushToken(client, "new") },
+		func() *apitest.Response {
+			return client.Post("/auth/logout", domain.RefreshTokenInput{RefreshToken: session.RefreshToken})
+		},
+	)
+
+	assert.Equal(t, map[int]int{http.StatusNoContent: 2}, apitest.CountStatuses(responses))
+}
+
 func TestDeleteDeviceTokenKeepsTokenOfOtherDevice(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	putPushToken(member.Client, "phone").RequireStatus(http.StatusNoContent)
-	putPushToken(s.WithToken(startSession(s, member).AccessToken), "tablet").RequireStatus(http.StatusNoContent)
+	member.RegisterDevice("phone")
+	s.WithToken(member.LogIn().AccessToken).RegisterDevice("tablet")
 
 	member.Delete("/device-token").RequireStatus(http.StatusNoContent)
 

@@ -112,7 +112,7 @@ func TestChangePasswordEndsOnlyOtherSessions(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	other := startSession(s, member)
+	other := member.LogIn()
 
 	member.Put("/account/password", domain.PasswordChange{CurrentPassword: apitest.Password, NewPassword: "a new password"}).
 		RequireStatus(http.StatusNoContent)

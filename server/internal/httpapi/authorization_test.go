@@ -23,7 +23,7 @@ func TestEveryNonPublicOperationRefusesInvalidToken(t *testing.T) {
 	s := apitest.NewServer(t)
 	member, suspended := s.NewStartup(), s.NewStartup()
 	s.Exec("UPDATE accounts SET suspended_at = now() WHERE id = $1", suspended.ID)
-	loggedOut := startSession(s, member)
+	loggedOut := member.LogIn()
 	logOut(s, loggedOut)
 	wrongSignature, err := token.NewSigner("another secret").Sign(token.Access, domain.Principal{
 		UserID: member.ID, SessionID: member.SessionID, ExpiresAt: s.Clock.Now().Add(s.Config.AccessTokenLifetime),

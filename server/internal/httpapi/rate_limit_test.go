@@ -82,7 +82,7 @@ func TestCorrectPasswordResetsAttemptCount(t *testing.T) {
 	member := s.NewAccount()
 	failLogIns(s, member, 9)
 
-	startSession(s, member)
+	member.LogIn()
 
 	failLogIns(s, member, 9)
 }

@@ -12,10 +12,6 @@ import (
 	"roundmate/server/internal/domain"
 )
 
-func startSession(s *apitest.Server, member *apitest.Member) domain.Session {
-	return apitest.Decode[domain.Session](logIn(s, member.Email, apitest.Password), http.StatusOK)
-}
-
 func refresh(s *apitest.Server, refreshToken string) *apitest.Response {
 	return s.Anonymous().Post("/auth/refresh", domain.RefreshTokenInput{RefreshToken: refreshToken})
 }
@@ -37,7 +33,7 @@ func requireSessionEnded(s *apitest.Server, session domain.Session) {
 func TestAccessTokenExpiresAfterItsLifetime(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	client := s.WithToken(startSession(s, s.NewAccount()).AccessToken)
+	client := s.WithToken(s.NewAccount().LogIn().AccessToken)
 
 	s.Clock.Advance(15*time.Minute - time.Second)
 	client.Get("/account").RequireStatus(http.StatusOK)
@@ -48,7 +44,7 @@ func TestAccessTokenExpiresAfterItsLifetime(t *testing.T) {
 func TestTokensAreNotInterchangeable(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	session := startSession(s, s.NewAccount())
+	session := s.NewAccount().LogIn()
 
 	requireSessionEnded(s, domain.Session{AccessToken: session.RefreshToken, RefreshToken: session.AccessToken})
 }
@@ -56,7 +52,7 @@ func TestTokensAreNotInterchangeable(t *testing.T) {
 func TestRefreshSucceedsAgainAfterLostResponse(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	session := startSession(s, s.NewAccount())
+	session := s.NewAccount().LogIn()
 	rotateTokens(s, session)
 	s.Clock.Advance(5 * time.Hour)
 
@@ -69,7 +65,7 @@ func TestRefreshSucceedsAgainAfterLostResponse(t *testing.T) {
 func TestConcurrentRefreshesAllSucceed(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	session := startSession(s, s.NewAccount())
+	session := s.NewAccount().LogIn()
 	request := func() *apitest.Response { return refresh(s, session.RefreshToken) }
 
 	responses := apitest.SendConcurrently(request, request, request)
@@ -81,7 +77,7 @@ func TestConcurrentRefreshesAllSucceed(t *testing.T) {
 func TestRefreshTokenReuseAfterSuccessorEndsSession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	first := startSession(s, s.NewAccount())
+	first := s.NewAccount().LogIn()
 	third := rotateTokens(s, rotateTokens(s, first))
 
 	refresh(s, first.RefreshToken).RequireStatus(http.StatusUnauthorized)
@@ -92,7 +88,7 @@ func TestRefreshTokenReuseAfterSuccessorEndsSession(t *testing.T) {
 func TestUsingTwoSuccessorsOfOneTokenEndsSession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	first := startSession(s, s.NewAccount())
+	first := s.NewAccount().LogIn()
 	successor, sibling := rotateTokens(s, first), rotateTokens(s, first)
 	latest := rotateTokens(s, successor)
 
@@ -105,7 +101,7 @@ func TestLogOutEndsOnlyItsSession(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	session := startSession(s, member)
+	session := member.LogIn()
 
 	logOut(s, session)
 
@@ -116,7 +112,7 @@ func TestLogOutEndsOnlyItsSession(t *testing.T) {
 func TestLogOutAcceptsEndedSessionAndInvalidToken(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
-	session := startSession(s, s.NewAccount())
+	session := s.NewAccount().LogIn()
 	logOut(s, session)
 
 	logOut(s, session)
@@ -127,7 +123,7 @@ func TestOnlyIdleSessionsExpire(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	idleMember := s.NewAccount()
-	idle, active := startSession(s, idleMember), startSession(s, s.NewAccount())
+	idle, active := idleMember.LogIn(), s.NewAccount().LogIn()
 	s.Clock.Advance(100 * 24 * time.Hour)
 	active = rotateTokens(s, active)
 	s.Clock.Advance(80 * 24 * time.Hour)
@@ -143,7 +139,7 @@ func TestSuspensionRefusesTokensAndLogIn(t *testing.T) {
 	t.Parallel()
 	s := apitest.NewServer(t)
 	member := s.NewAccount()
-	session := startSession(s, member)
+	session := member.LogIn()
 
 	s.Exec("UPDATE accounts SET suspended_at = now() WHERE id = $1", member.ID)
 

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"time"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"roundmate/server/internal/database"
@@ -29,7 +28,7 @@ func (s *Service) sendActivityMail(ctx context.Context, jobID int64, payload dom
 	var message *mail.Message
 	err := s.inTransaction(ctx, func(tx *transaction) error {
 		// The lock makes concurrent jobs of one recipient agree on which of them sends the mail.
-		if _, err := tx.LockAccounts(ctx, []uuid.UUID{payload.RecipientID}); err != nil {
+		if err := tx.lockAccount(ctx, payload.RecipientID); err != nil {
 			return err
 		}
 		recipient, err := s.loadActivityMailRecipient(ctx, tx, payload.Activity)

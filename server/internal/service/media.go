@@ -97,7 +97,7 @@ func (s *Service) RemoveUnreferencedMedia(ctx context.Context) error {
 	}
 	for _, row := range rows {
 		err := s.inTransaction(ctx, func(tx *transaction) error {
-			if _, err := tx.LockAccounts(ctx, []uuid.UUID{row.OwnerID}); err != nil {
+			if err := tx.lockAccount(ctx, row.OwnerID); err != nil {
 				return err
 			}
 			return tx.removeUnreferencedImage(ctx, row.OwnerID, row.ID)

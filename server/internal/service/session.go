@@ -76,6 +76,9 @@ func (s *Service) LogOut(ctx context.Context, refreshToken string) error {
 		return nil
 	}
 	return s.inTransaction(ctx, func(tx *transaction) error {
+		if err := tx.lockAccount(ctx, principal.UserID); err != nil {
+			return err
+		}
 		return tx.endSession(ctx, principal)
 	})
 }

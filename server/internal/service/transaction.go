@@ -72,8 +72,14 @@ func (tx *transaction) addJob(ctx context.Context, kind domain.JobKind, payload 
 	return tx.CreateJob(ctx, database.CreateJobParams{Kind: kind, Payload: data, RunAt: runAt})
 }
 
-// lockOwnAccount serializes the writes of a member. It fails if the account was deleted or
-// suspended after the request was authenticated.
+// lockAccount serializes the writes of a member, whatever the state of the account.
+func (tx *transaction) lockAccount(ctx context.Context, accountID uuid.UUID) error {
+	_, err := tx.LockAccounts(ctx, []uuid.UUID{accountID})
+	return err
+}
+
+// lockOwnAccount is lockAccount for a request. It fails if the account was deleted or suspended
+// after the request was authenticated.
 func (tx *transaction) lockOwnAccount(ctx context.Context, userID uuid.UUID) (database.Account, error) {
 	own, _, err := tx.lockPair(ctx, userID, userID)
 	return own, err
