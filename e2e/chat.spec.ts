@@ -151,3 +151,23 @@ test('a chat of 10,000 messages opens at its end and loads history on scroll', a
   await page.getByRole('button', { name: 'Go to the latest message' }).click();
   await expect(getBubble(page, 'Message 10000')).toBeInViewport();
 });
+
+test('the newest message stays visible while the viewport shrinks as it does under a keyboard', async ({
+  page,
+  device,
+  backend,
+}) => {
+  const { startup, investor, match } = await createMatchedPair(backend);
+  await insertMessages(backend, match.id, [startup, investor], 30);
+  await device.openApp(startup);
+  await openChat(page, investor.name);
+  await expect(getBubble(page, 'Message 30')).toBeInViewport();
+
+  for (const height of [760, 680, 600, 540, 500]) {
+    await page.setViewportSize({ width: 390, height });
+    await page.evaluate(() => new Promise(resolve => requestAnimationFrame(resolve)));
+  }
+
+  await expect(getComposer(page)).toBeInViewport();
+  await expect(getBubble(page, 'Message 30')).toBeInViewport();
+});

@@ -76,7 +76,7 @@ export function MessageList({ match }: Props) {
     setIsAtBottom(distance <= layoutMeasurement.height * BOTTOM_THRESHOLD);
   }
 
-  // FlashList stops following the end when the keyboard takes more than BOTTOM_THRESHOLD.
+  // FlashList follows the end with an animation, which falls behind an opening keyboard.
   function keepEndVisible() {
     if (isAtBottom) {
       listRef.current?.getNativeScrollRef()?.scrollToEnd({ animated: false });
