@@ -12,7 +12,6 @@ import (
 	"slices"
 
 	"github.com/disintegration/imaging"
-	_ "golang.org/x/image/webp" // Registers the decoder.
 	"golang.org/x/sync/semaphore"
 
 	"roundmate/server/internal/domain"
@@ -64,6 +63,9 @@ func Convert(ctx context.Context, content []byte) (map[domain.ImageSize][]byte, 
 	picture, err := imaging.Decode(bytes.NewReader(content), imaging.AutoOrientation(true))
 	if err != nil {
 		return nil, domain.ErrInvalidImage
+	}
+	if http.DetectContentType(content) == "image/webp" {
+		expandWebPRange(picture)
 	}
 	files := make(map[domain.ImageSize][]byte, len(sizes))
 	for _, size := range sizes {

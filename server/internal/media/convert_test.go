@@ -112,6 +112,21 @@ func TestConvertAcceptsWebP(t *testing.T) {
 	assert.Equal(t, image.Pt(1, 1), convert(t, content, domain.ImageSizeFull).Bounds().Size())
 }
 
+func TestConvertKeepsBlackAndWhiteOfLossyWebP(t *testing.T) {
+	for name, encoded := range map[string]string{
+		"opaque":     "UklGRigAAABXRUJQVlA4IBwAAABQAQCdASoQABAAAMASJaQABHQAAP6D///0g8AA",
+		"with alpha": "UklGRlgAAABXRUJQVlA4WAoAAAAQAAAADwAADwAAQUxQSBYAAAABDzD/ERFCTdsGTPiTztUBIaL/6U0AVlA4IBwAAABQAQCdASoQABAAAMASJaQABHQAAP6D///0g8AA",
+	} {
+		content, err := base64.StdEncoding.DecodeString(encoded)
+		require.NoError(t, err)
+
+		picture := convert(t, content, domain.ImageSizeFull)
+
+		assert.InDelta(t, 0, getLuminance(picture, 2, 2), 3, name)
+		assert.InDelta(t, 255, getLuminance(picture, 13, 2), 3, name)
+	}
+}
+
 func TestConvertRejectsDeclaredDimensionsBeforeDecoding(t *testing.T) {
 	content := encodePNG(t, image.NewGray(image.Rect(0, 0, 1, 1)))
 	binary.BigEndian.PutUint32(content[16:], 10000)
