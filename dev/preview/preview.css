@@ -98,13 +98,13 @@ textarea {
   position: fixed;
   z-index: 100000;
   pointer-events: none;
-  /* Black on a light backdrop and white on a dark one. react-native-web ignores <StatusBar>. */
-  backdrop-filter: blur(40px) grayscale(1) brightness(0.75) invert(1) contrast(100);
 }
 
 .status-bar {
   inset: 0 32px auto;
   height: var(--inset-top);
+  /* Black on a light backdrop and white on a dark one. react-native-web ignores <StatusBar>. */
+  backdrop-filter: grayscale(1) brightness(0.75) invert(1) contrast(100);
   mask:
     url('./statusClock.svg') left 60% no-repeat,
     url('./statusIcons.svg') right 60% no-repeat;
@@ -114,4 +114,5 @@ textarea {
   inset: auto calc(50% - 67px) 8px;
   height: 5px;
   border-radius: 3px;
+  background: CanvasText;
 }
