@@ -1,18 +1,25 @@
 import { AppState } from 'react-native';
-import { createFakeBackend, refuse } from '../../test/fakeBackend';
+import { createFakeBackend, delay, inSequence, refuse } from '../../test/fakeBackend';
 import { buildAccount, buildOwnProfile } from '../../test/fixtures';
 import { advanceTime, createTestApp, restartApp, setOnline } from '../../test/testApp';
 import {
   emptyFilter,
   languagePreferenceChanged,
+  joinCommunity,
   leaveCommunity,
+  loadAccount,
+  loadCommunities,
   logOut,
+  selectAccount,
+  selectCommunities,
   selectFilter,
   selectLanguage,
   selectPushPermission,
   setNotificationsEnabled,
   setPaused,
 } from '.';
+
+const ALPHA_BATCH = { id: 'alpha', name: 'Alpha Batch' };
 
 function changeAppState(status) {
   jest.mocked(AppState.addEventListener).mock.lastCall[1](status);
@@ -30,6 +37,17 @@ describe('language', () => {
     await setOnline(app, true);
 
     expect(app.backend.getRequests('PATCH /account')[0].body).toEqual({ language: 'de' });
+  });
+
+  test('a choice that failed to save is sent again on return to the foreground', async () => {
+    const { store, backend } = await createTestApp();
+    backend.on('PATCH /account', refuse(503, 'unavailable'));
+    store.dispatch(languagePreferenceChanged('de'));
+
+    await changeAppState('background');
+    await changeAppState('active');
+
+    expect(backend.getRequests('PATCH /account')).toHaveLength(2);
   });
 
   test('the choice survives a log-out and a restart', async () => {
@@ -105,6 +123,32 @@ test('the socket is closed in the background and open in the foreground', async 
   expect(services.socketServer.isConnected()).toBe(true);
 });
 
+test('a response that was computed before a change of the account does not revert it', async () => {
+  const { store, backend } = await createTestApp();
+  backend.on('GET /account', delay(1_000, buildAccount({ notificationsEnabled: true })));
+  void store.dispatch(loadAccount());
+
+  await store.dispatch(setNotificationsEnabled(false));
+  await advanceTime(1_000);
+
+  expect(selectAccount(store.getState()).notificationsEnabled).toBe(false);
+});
+
+test.each(['GET /account', 'GET /filters', 'GET /communities', 'GET /likes'])(
+  'a failed %s is repeated when the socket reconnects',
+  async route => {
+    const backend = createFakeBackend();
+    backend.on(route, refuse(503, 'unavailable'));
+    const { services } = await createTestApp({ backend });
+    backend.requests.length = 0;
+
+    services.socketServer.close(1001);
+    await advanceTime(1_000);
+
+    expect(backend.getRequests(route)).toHaveLength(1);
+  },
+);
+
 test('pausing keeps an edit made on another device', async () => {
   const { store, backend } = await createTestApp();
   backend.on('GET /profile', buildOwnProfile({ tagline: 'Edited elsewhere' }));
@@ -115,6 +159,32 @@ test('pausing keeps an edit made on another device', async () => {
     status: 'paused',
     tagline: 'Edited elsewhere',
   });
+});
+
+test('a list that was computed before a join does not remove the community', async () => {
+  const { store, backend } = await createTestApp();
+  backend.on('POST /communities/join', ALPHA_BATCH);
+  backend.on(
+    'GET /communities',
+    inSequence(delay(1_000, { communities: [] }), { communities: [ALPHA_BATCH] }),
+  );
+  void store.dispatch(loadCommunities({ isBlocking: false }));
+
+  await store.dispatch(joinCommunity({ code: 'ALPHA1' }));
+  await advanceTime(1_000);
+
+  expect(selectCommunities(store.getState())).toEqual([ALPHA_BATCH]);
+});
+
+test('a join that is repeated after a lost response lists the community', async () => {
+  const { store, backend } = await createTestApp();
+  backend.on('POST /communities/join', refuse(409, 'already_joined'));
+  backend.on('GET /communities', { communities: [ALPHA_BATCH] });
+
+  await store.dispatch(joinCommunity({ code: 'ALPHA1' }));
+  await advanceTime(0);
+
+  expect(selectCommunities(store.getState())).toEqual([ALPHA_BATCH]);
 });
 
 test('leaving a community clears the filter that names it', async () => {

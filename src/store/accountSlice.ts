@@ -1,13 +1,14 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import type { Account, CodeInput, Language, PasswordChange } from '../api/generated/schema';
+import { failLoad, finishLoad, idleLoad, startLoad, type LoadState } from './loadState';
 import type { RootState } from './rootReducer';
 import { createApiThunk } from './thunks';
 
 export type PushPermission = 'unknown' | 'granted' | 'denied';
 
-type AccountState = { account: Account | null; pushPermission: PushPermission };
+type AccountState = { account: Account | null; pushPermission: PushPermission; load: LoadState };
 
-const initialState: AccountState = { account: null, pushPermission: 'unknown' };
+const initialState: AccountState = { account: null, pushPermission: 'unknown', load: idleLoad };
 
 export const loadAccount = createApiThunk('account/load', (_: void, { extra: { api } }) =>
   api.account.getAccount(),
@@ -54,6 +55,13 @@ export const accountSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
+      .addCase(loadAccount.pending, startLoad)
+      .addCase(loadAccount.rejected, failLoad)
+      .addCase(loadAccount.fulfilled, (state, action) => {
+        if (finishLoad(state, action)) {
+          state.account = action.payload;
+        }
+      })
       .addCase(registerPush.fulfilled, (state, action) => {
         state.pushPermission = action.payload;
       })
@@ -63,13 +71,10 @@ export const accountSlice = createSlice({
         }
       })
       .addMatcher(
-        isAnyOf(
-          loadAccount.fulfilled,
-          setNotificationsEnabled.fulfilled,
-          confirmEmailVerification.fulfilled,
-        ),
+        isAnyOf(setNotificationsEnabled.fulfilled, confirmEmailVerification.fulfilled),
         (state, action) => {
           state.account = action.payload;
+          state.load = { status: 'loaded' };
         },
       ),
 });

@@ -15,6 +15,7 @@ import {
   setOnline,
 } from '../../test/testApp';
 import {
+  chatClosed,
   chatDraftChanged,
   chatOpened,
   loadOlderMessages,
@@ -26,6 +27,7 @@ import {
   selectMatch,
   selectMatchEnd,
   selectUnsentMessages,
+  selectUnsentWriteCount,
 } from '.';
 import { ACK_TIMEOUT_MS } from './listeners/outbox';
 
@@ -245,6 +247,34 @@ describe('read receipts', () => {
     await setOnline(app, true);
 
     expect(getSentData(app)).toEqual([read]);
+  });
+});
+
+describe('a match that ended while the app was offline', () => {
+  async function reconnectWithoutMatch(app) {
+    app.store.dispatch(chatClosed(MATCH_ID));
+    serveMatches(app.backend, []);
+    app.backend.on(`GET /matches/${MATCH_ID}`, refuse(404, 'not_found'));
+    await setOnline(app, true);
+  }
+
+  test('leaves no unsent message', async () => {
+    const app = await startWithChat();
+    await setOnline(app, false);
+    await sendMessage(app, 'Hello');
+
+    await reconnectWithoutMatch(app);
+
+    expect(selectUnsentWriteCount(app.store.getState())).toBe(0);
+  });
+
+  test('leaves no history', async () => {
+    const app = await startWithChat(buildMessages(1, 3));
+    await setOnline(app, false);
+
+    await reconnectWithoutMatch(app);
+
+    expect(getTexts(app)).toEqual([]);
   });
 });
 

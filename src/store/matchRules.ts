@@ -30,7 +30,7 @@ export function mergeMatch(cached: Match | undefined, received: Match): Match {
   const isCacheAhead = getLastSequenceNumber(cached) > getLastSequenceNumber(received);
   return limitUnreadCount({
     ...(isCacheAhead ? cached : received),
-    partner: received.partner,
+    partner: cached.partner.status === 'deleted' ? cached.partner : received.partner,
     isSeen: cached.isSeen || received.isSeen,
     readSequenceNumber: Math.max(cached.readSequenceNumber, received.readSequenceNumber),
     partnerReadSequenceNumber: Math.max(

@@ -6,7 +6,14 @@ import {
   serveMatches,
   servePages,
 } from '../../test/fakeBackend';
-import { buildMatch, buildMatches, buildMessage, MATCH_ID, PARTNER_ID } from '../../test/fixtures';
+import {
+  buildMatch,
+  buildMatches,
+  buildMessage,
+  buildPartner,
+  MATCH_ID,
+  PARTNER_ID,
+} from '../../test/fixtures';
 import { advanceTime, createTestApp, restartApp, setOnline } from '../../test/testApp';
 import {
   celebrationDismissed,
@@ -65,6 +72,7 @@ describe('list', () => {
     const app = await startWithMatches([buildMatch()]);
     await setOnline(app, false);
     serveMatches(app.backend, []);
+    app.backend.on(`GET /matches/${MATCH_ID}`, refuse(404, 'not_found'));
 
     await setOnline(app, true);
 
@@ -80,6 +88,19 @@ describe('list', () => {
     await advanceTime(1_000);
 
     expect(getListedIds(app)).toEqual([MATCH_ID]);
+  });
+
+  test("a page computed before the partner's deletion does not restore the partner", async () => {
+    const app = await startWithMatches([buildMatch()]);
+    const partner = buildPartner({ name: '', logoUrl: null, status: 'deleted' });
+    const page = servePages('matches', [buildMatch()], { badgeCount: 0 });
+    app.backend.on('GET /matches', delay(1_000, page));
+    void app.store.dispatch(loadMatches(BACKGROUND));
+
+    sendFrame(app, 'match.updated', buildMatch({ partner }));
+    await advanceTime(1_000);
+
+    expect(selectListedMatches(app.store.getState())[0].partner).toEqual(partner);
   });
 
   test('an unmatch made offline stays in effect until it is sent, across a restart', async () => {

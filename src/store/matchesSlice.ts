@@ -1,5 +1,4 @@
 import { createSlice, isAnyOf, original } from '@reduxjs/toolkit';
-import { isRefusal } from '../api/failure';
 import type { Match, MatchPage } from '../api/generated/schema';
 import { matchCreated, matchEnded, matchUpdated, messageReceived, messagesRead } from './events';
 import { failLoad, finishLoad, idleLoad, startLoad, type LoadState } from './loadState';
@@ -50,11 +49,6 @@ function upsertExistingMatch(state: MatchesState, match: Match) {
     state.uncachedBadgeCount = Math.max(state.uncachedBadgeCount - sumBadgeCounts([match]), 0);
   }
   upsertMatch(state, match);
-}
-
-function endMatch(state: MatchesState, matchId: string, isLocal = false) {
-  delete state.byId[matchId];
-  state.endedIds[matchId] ??= isLocal ? 'local' : 'remote';
 }
 
 function applyPage(state: MatchesState, page: LoadedMatchPage) {
@@ -126,20 +120,16 @@ export const matchesSlice = createSlice({
           state.search.nextCursor = action.payload.nextCursor;
         }
       })
-      .addCase(loadMatch.rejected, (state, action) => {
-        if (isRefusal(action.error, 'not_found')) {
-          endMatch(state, action.meta.arg.matchId);
-        }
-      })
       .addCase(sendQueuedWrite.fulfilled, (state, { payload: match }) => {
         if (match !== null) {
           upsertMatch(state, match);
         }
       })
       .addCase(matchCreated, (state, action) => upsertMatch(state, action.payload))
-      .addCase(matchEnded, (state, { payload }) =>
-        endMatch(state, payload.matchId, payload.isLocal),
-      )
+      .addCase(matchEnded, (state, { payload: { matchId, isLocal } }) => {
+        delete state.byId[matchId];
+        state.endedIds[matchId] ??= isLocal ? 'local' : 'remote';
+      })
       .addCase(messageReceived, ({ byId }, { payload: message }) => {
         const match = byId[message.matchId];
         if (match) {

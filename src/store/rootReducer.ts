@@ -42,8 +42,8 @@ function erasesAccountData({ session }: RootState, action: UnknownAction): boole
   if (sessionStarted.match(action)) {
     return action.payload.userId !== session.userId;
   }
-  // A deletion ends the session on the server, which can be noticed before its own response.
-  return sessionEnded.match(action) || (sessionExpired.match(action) && session.isDeletingAccount);
+  // A deletion ends the session on the server, and its own response can be late or lost.
+  return sessionEnded.match(action) || (sessionExpired.match(action) && session.mayBeDeleted);
 }
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

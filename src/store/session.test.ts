@@ -265,6 +265,32 @@ describe('account deletion', () => {
     expect(selectDeckCards(app.store.getState())).toEqual([]);
   });
 
+  test('it erases the cache when its response is lost and the session ends after a restart', async () => {
+    const offlineApp = await startWithQueuedLike();
+    offlineApp.backend.on('DELETE /account', hang);
+    void offlineApp.store.dispatch(deleteAccount());
+    await setOnline(offlineApp, false);
+    const app = await restartApp(offlineApp, { isOnline: false });
+    app.services.socketServer.isAccepting = false;
+    app.backend.on('GET /account', UNAUTHORIZED);
+    app.backend.on('POST /auth/refresh', UNAUTHORIZED);
+
+    await setOnline(app, true);
+
+    expect(selectDeckCards(app.store.getState())).toEqual([]);
+  });
+
+  test('after a failure, a later forced log-out keeps the cache', async () => {
+    const app = await startWithQueuedLike();
+    app.backend.on('DELETE /account', failWith('timeout'));
+    await app.store.dispatch(deleteAccount());
+    await advanceTime(0);
+
+    await expireSession(app);
+
+    expect(selectDeckCards(app.store.getState())).toHaveLength(1);
+  });
+
   test('a failure keeps the session and reopens the socket', async () => {
     const { store, backend, services } = await createTestApp();
     backend.on('DELETE /account', refuse(500, 'internal'));

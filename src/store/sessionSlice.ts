@@ -1,12 +1,13 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 import type {
   Credentials,
   PasswordResetConfirmation,
   PasswordResetRequest,
   Session,
 } from '../api/generated/schema';
+import { loadAccount } from './accountSlice';
 import { selectLanguage } from './deviceSlice';
-import { sessionEnded, sessionExpired, sessionStarted } from './events';
+import { sessionEnded, sessionExpired, sessionStarted, socketOpened } from './events';
 import type { RootState } from './rootReducer';
 import { createApiThunk, type AppThunk } from './thunks';
 
@@ -16,6 +17,8 @@ type SessionState = {
   userId: string | null;
   hasExpired: boolean;
   isDeletingAccount: boolean;
+  /** A deletion was requested, and the server has not accepted the session since. */
+  mayBeDeleted: boolean;
 };
 
 export type AppPhase =
@@ -26,6 +29,7 @@ const initialState: SessionState = {
   userId: null,
   hasExpired: false,
   isDeletingAccount: false,
+  mayBeDeleted: false,
 };
 
 export const restoreSession = createApiThunk(
@@ -106,10 +110,11 @@ export const sessionSlice = createSlice({
   reducers: {},
   extraReducers: builder =>
     builder
-      .addCase(sessionStarted, (_state, { payload }) => ({
+      .addCase(sessionStarted, (state, { payload }) => ({
         ...initialState,
         status: 'signedIn' as const,
         userId: payload.userId,
+        mayBeDeleted: state.mayBeDeleted,
       }))
       .addCase(sessionExpired, state => {
         state.status = 'signedOut';
@@ -123,9 +128,13 @@ export const sessionSlice = createSlice({
       })
       .addCase(deleteAccount.pending, state => {
         state.isDeletingAccount = true;
+        state.mayBeDeleted = true;
       })
       .addCase(deleteAccount.rejected, state => {
         state.isDeletingAccount = false;
+      })
+      .addMatcher(isAnyOf(loadAccount.fulfilled, socketOpened), state => {
+        state.mayBeDeleted = state.isDeletingAccount;
       }),
 });
 

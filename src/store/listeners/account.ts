@@ -8,11 +8,11 @@ import {
   selectPushPermission,
   unregisterPush,
 } from '../accountSlice';
-import { selectIsOnline, selectLanguage } from '../deviceSlice';
+import { selectLanguage } from '../deviceSlice';
 import { loadOwnProfile } from '../ownProfileSlice';
 import type { RootState } from '../rootReducer';
 import { selectIsReady, selectIsSignedIn } from '../sessionSlice';
-import { listenToChange, type StartListening } from './listen';
+import { listenToChange, selectIsActive, type StartListening } from './listen';
 
 function selectIsPushExpected(state: RootState): boolean {
   return selectIsReady(state) && selectAreNotificationsEnabled(state);
@@ -22,7 +22,7 @@ function selectIsPushExpected(state: RootState): boolean {
 function selectUnsavedLanguage(state: RootState) {
   const savedLanguage = selectAccount(state)?.language;
   const language = selectLanguage(state);
-  const canSave = selectIsSignedIn(state) && selectIsOnline(state) && savedLanguage !== undefined;
+  const canSave = selectIsSignedIn(state) && selectIsActive(state) && savedLanguage !== undefined;
   return canSave && savedLanguage !== language ? language : null;
 }
 

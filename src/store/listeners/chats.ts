@@ -72,10 +72,7 @@ export function addChatListeners(startListening: StartListening): void {
   });
 
   startListening({
-    predicate: (action, { chats: { openMatchId } }) =>
-      socketOpened.match(action) ||
-      (loadMatches.fulfilled.match(action) &&
-        action.payload.missingMatchIds.some(id => id === openMatchId)),
+    actionCreator: socketOpened,
     effect: (_action, { dispatch, getState }) => {
       const matchId = getState().chats.openMatchId;
       if (matchId !== null) {

@@ -13,6 +13,7 @@ import { loadFilter } from '../filterSlice';
 import { loadInboundLikes } from '../inboundLikesSlice';
 import { loadMatches } from '../matchThunks';
 import { loadOwnProfile } from '../ownProfileSlice';
+import type { RootState } from '../rootReducer';
 import {
   deliverLogOut,
   logOut,
@@ -49,6 +50,13 @@ function refreshContent({ dispatch }: ListenerApi) {
   void dispatch(loadInboundLikes(BACKGROUND));
   void dispatch(loadFilter());
   void dispatch(loadCommunities(BACKGROUND));
+}
+
+function selectHasRefreshFailed(state: RootState): boolean {
+  const { account, ownProfile, deck, inboundLikes, filter, communities } = state;
+  return [account, ownProfile, deck, inboundLikes, filter, communities].some(
+    ({ load }) => load.status === 'failed',
+  );
 }
 
 /** Starts the app, and keeps the socket and the cache in step with the session and the device. */
@@ -94,8 +102,7 @@ export function addLifecycleListeners(startListening: StartListening): void {
   startListening({
     actionCreator: socketOpened,
     effect: (_action, listenerApi) => {
-      const { ownProfile, deck } = listenerApi.getState();
-      if (ownProfile.load.status === 'failed' || deck.load.status === 'failed') {
+      if (selectHasRefreshFailed(listenerApi.getState())) {
         refreshAccount(listenerApi);
         refreshContent(listenerApi);
       } else {

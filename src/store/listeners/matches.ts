@@ -1,9 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
-import { isTransient } from '../../api/failure';
+import { isRefusal, isTransient } from '../../api/failure';
 import { getBackoffDelayMs } from '../../utils/backoff';
 import { matchEnded } from '../events';
 import { selectListedMatches } from '../matchSelectors';
-import { loadMatches, loadMoreMatches } from '../matchThunks';
+import { loadMatch, loadMatches, loadMoreMatches } from '../matchThunks';
 import { selectIsSignedIn } from '../sessionSlice';
 import { selectIsActive, type StartListening } from './listen';
 
@@ -14,6 +14,24 @@ export function addMatchListeners(startListening: StartListening): void {
     effect: (_action, { dispatch, getState }) => {
       if (selectListedMatches(getState()).length === 0) {
         void dispatch(loadMoreMatches());
+      }
+    },
+  });
+
+  // A match that a page lacks has probably ended. Only a 404 erases its chat and its draft.
+  startListening({
+    actionCreator: loadMatches.fulfilled,
+    effect: ({ payload }, { dispatch }) =>
+      payload.missingMatchIds.forEach(matchId =>
+        dispatch(loadMatch({ matchId, isBlocking: false })),
+      ),
+  });
+
+  startListening({
+    actionCreator: loadMatch.rejected,
+    effect: ({ error, meta }, { dispatch }) => {
+      if (isRefusal(error, 'not_found')) {
+        dispatch(matchEnded({ matchId: meta.arg.matchId }));
       }
     },
   });
