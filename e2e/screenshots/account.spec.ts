@@ -10,9 +10,9 @@ for (const [name, email] of [
     await pressButton(page, t('me.verifyEmail.action'));
     await capture(name);
 
-    await pressButton(page, t('me.verifyEmail.sendCode'));
+    await pressButton(page, t('form.mailCode.send'));
     const { code } = await backend.takeMail(email);
-    await page.getByRole('textbox', { name: t('me.verifyEmail.code'), exact: true }).fill(code);
+    await page.getByRole('textbox', { name: t('form.mailCode.label'), exact: true }).fill(code);
     await capture(`${name}-code`);
 
     await pressButton(page, t('me.verifyEmail.submit'));

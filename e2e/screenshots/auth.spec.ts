@@ -39,12 +39,12 @@ test('log-in and password reset', async ({ page, device, form, t, capture }) => 
   await form.getInput(t('auth.email')).fill('mara@gridwise.example');
   await form.getButton(t('auth.logInScreen.forgotPassword')).click();
   await device.goOffline();
-  await form.getButton(t('auth.reset.sendCode')).click();
+  await form.getButton(t('form.mailCode.send')).click();
   await expect(page.getByText(t('errors.offline'))).toBeVisible();
   await capture('auth-reset-offline');
 
   await device.goOnline();
-  await form.getButton(t('auth.reset.sendCode')).click();
-  await expect(form.getInput(t('auth.reset.code'))).toBeVisible();
+  await form.getButton(t('form.mailCode.send')).click();
+  await expect(form.getInput(t('form.mailCode.label'))).toBeVisible();
   await capture('auth-new-password');
 });

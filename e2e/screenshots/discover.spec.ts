@@ -136,7 +136,7 @@ test('filters', async ({ page, device, backend, t, capture }) => {
   await capture('filters-scrolled');
 
   await page.getByRole('button', { name: t('common.close') }).click();
-  await expect(page.getByText(t('filters.discardTitle'))).toBeVisible();
+  await expect(page.getByText(t('form.discardTitle'))).toBeVisible();
   await capture('filters-discard');
 });
 

@@ -11,7 +11,7 @@ import {
 import { PROJECT_DIRECTORY, settings } from '../../dev/stack/settings';
 import type { Language } from '../../src/api/generated/schema';
 import { i18n } from '../../src/i18n';
-import { selectLanguage } from '../../src/services/native/language';
+import { findSupportedLanguage } from '../../src/services/native/language';
 import { Backend } from './Backend';
 import { Device } from './Device';
 import { captureScreenshot } from './screenshot';
@@ -71,7 +71,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
     { auto: true },
   ],
 
-  language: ({ locale }, use) => use(selectLanguage(locale ? [locale] : [])),
+  language: ({ locale }, use) => use(findSupportedLanguage(locale ? [locale] : [])),
 
   t: ({ language }, use) => use(i18n.getFixedT(language)),
 

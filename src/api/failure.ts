@@ -43,7 +43,7 @@ function parseRefusal({ status, data, headers }: AxiosResponse<Partial<ErrorBody
   };
 }
 
-function isApiFailure(value: unknown): value is ApiFailure {
+export function isApiFailure(value: unknown): value is ApiFailure {
   return typeof value === 'object' && value !== null && 'kind' in value;
 }
 

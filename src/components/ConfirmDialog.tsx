@@ -12,7 +12,6 @@ type Props = {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  isLoading?: boolean;
   onConfirm: () => void;
   onCancel: () => void;
   /** Called once the dialog has left the screen. iOS can dismiss a sheet below it only then. */
@@ -26,7 +25,6 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
-  isLoading,
   onConfirm,
   onCancel,
   onDismissed,
@@ -41,7 +39,7 @@ export function ConfirmDialog({
       onDismissed={onDismissed}
     >
       <DialogCard title={title} message={message} illustration={<IconCircle icon={icon} />}>
-        <Button label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
+        <Button label={confirmLabel} onPress={onConfirm} />
         <Button label={cancelLabel ?? t('common.cancel')} variant="secondary" onPress={onCancel} />
       </DialogCard>
     </AppModal>

@@ -3,7 +3,8 @@ import type { Services } from './types';
 
 export const HANDSHAKE_TIMEOUT_MS = 10_000;
 
-const ABNORMAL_CLOSE_CODE = 1006;
+/** RFC 6455: the connection ended without a close frame. */
+export const ABNORMAL_CLOSE_CODE = 1006;
 
 export type SocketClientListeners = {
   onOpen(): void;

@@ -97,16 +97,6 @@ export function announceMatch(notice: MatchNotice): AppThunk {
   };
 }
 
-/** Closes the match sheet, which then shows the next celebration if there is one. */
-export function celebrationDismissed(): AppThunk {
-  return (dispatch, getState) => {
-    const match = selectCelebratedMatch(getState());
-    if (match) {
-      dispatch(announcementDismissed(match.id));
-    }
-  };
-}
-
 export function selectCelebratedMatch({ announcements, matches }: RootState): Match | undefined {
   return announcements.celebrationMatchIds.map(id => matches.byId[id]).find(Boolean);
 }

@@ -4,6 +4,7 @@ import { createApi } from '../api/createApi';
 import type { Match } from '../api/generated/schema';
 import { createSocketManager } from '../services/socketManager';
 import type { Services } from '../services/types';
+import { toError } from '../utils/toError';
 import { waitingPhaseChanged } from './deviceSlice';
 import { sessionExpired, socketOpened, toFrameAction } from './events';
 import { addListeners } from './listeners';
@@ -63,8 +64,7 @@ export function createAppStore(services: Services): AppStore {
 
   const listenerMiddleware = createListenerMiddleware({
     extra: dependencies,
-    onError: error =>
-      services.crashReporter.recordError(error instanceof Error ? error : new Error(String(error))),
+    onError: error => services.crashReporter.recordError(toError(error)),
   });
   addListeners(
     listenerMiddleware.startListening.withTypes<RootState, AppDispatch, StoreDependencies>(),

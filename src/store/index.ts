@@ -6,11 +6,11 @@ export {
   registerPush,
   requestEmailVerification,
   selectAccount,
+  selectAreNotificationsEnabled,
   selectPushPermission,
   setNotificationsEnabled,
 } from './accountSlice';
 export {
-  celebrationDismissed,
   announcementDismissed,
   selectCelebratedMatch,
   selectMatchNotice,

@@ -16,11 +16,10 @@ import {
 } from '../../test/fixtures';
 import { advanceTime, createTestApp, restartApp, setOnline } from '../../test/testApp';
 import {
-  celebrationDismissed,
+  announcementDismissed,
   loadMatches,
   loadMoreMatches,
   markMatchSeen,
-  announcementDismissed,
   searchMatches,
   selectCelebratedMatch,
   selectFoundMatches,
@@ -203,7 +202,7 @@ describe('announcements', () => {
 
     sendFrame(app, 'match.new', NEW_MATCH);
     expect(selectCelebratedMatch(app.store.getState())).toEqual(NEW_MATCH);
-    app.store.dispatch(celebrationDismissed());
+    app.store.dispatch(announcementDismissed(MATCH_ID));
     await advanceTime(100);
 
     expect(selectCelebratedMatch(app.store.getState())).toBeUndefined();

@@ -93,7 +93,7 @@ export function markMessagesRead(read: MessageRead): AppThunk {
   };
 }
 
-export function findUnsentMessage(state: RootState, clientId: string) {
+export function selectUnsentMessage(state: RootState, clientId: string) {
   return state.outbox.messages.find(message => message.clientId === clientId);
 }
 

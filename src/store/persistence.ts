@@ -38,7 +38,7 @@ const persistedSlices: {
   [Name in SliceName]?: (state: RootState[Name]) => Partial<RootState[Name]>;
 } = {
   device: ({ languagePreference }) => ({ languagePreference }),
-  session: ({ userId, mayBeDeleted }) => ({ userId, mayBeDeleted }),
+  session: ({ userId, isDeletionUnconfirmed }) => ({ userId, isDeletionUnconfirmed }),
   account: ({ account }) => ({ account }),
   ownProfile: ({ profile, isKnown }) => ({ profile, isKnown }),
   communities: ({ communities, isKnown }) => ({ communities, isKnown }),

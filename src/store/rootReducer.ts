@@ -43,7 +43,9 @@ function erasesAccountData({ session }: RootState, action: UnknownAction): boole
     return action.payload.userId !== session.userId;
   }
   // A deletion ends the session on the server, and its own response can be late or lost.
-  return sessionEnded.match(action) || (sessionExpired.match(action) && session.mayBeDeleted);
+  return (
+    sessionEnded.match(action) || (sessionExpired.match(action) && session.isDeletionUnconfirmed)
+  );
 }
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {

@@ -18,7 +18,7 @@ type SessionState = {
   hasExpired: boolean;
   isDeletingAccount: boolean;
   /** A deletion was requested, and the server has not accepted the session since. */
-  mayBeDeleted: boolean;
+  isDeletionUnconfirmed: boolean;
 };
 
 export type AppPhase =
@@ -29,7 +29,7 @@ const initialState: SessionState = {
   userId: null,
   hasExpired: false,
   isDeletingAccount: false,
-  mayBeDeleted: false,
+  isDeletionUnconfirmed: false,
 };
 
 export const restoreSession = createApiThunk(
@@ -114,7 +114,7 @@ export const sessionSlice = createSlice({
         ...initialState,
         status: 'signedIn' as const,
         userId: payload.userId,
-        mayBeDeleted: state.mayBeDeleted,
+        isDeletionUnconfirmed: state.isDeletionUnconfirmed,
       }))
       .addCase(sessionExpired, state => {
         state.status = 'signedOut';
@@ -128,13 +128,13 @@ export const sessionSlice = createSlice({
       })
       .addCase(deleteAccount.pending, state => {
         state.isDeletingAccount = true;
-        state.mayBeDeleted = true;
+        state.isDeletionUnconfirmed = true;
       })
       .addCase(deleteAccount.rejected, state => {
         state.isDeletingAccount = false;
       })
       .addMatcher(isAnyOf(loadAccount.fulfilled, socketOpened), state => {
-        state.mayBeDeleted = state.isDeletingAccount;
+        state.isDeletionUnconfirmed = state.isDeletingAccount;
       }),
 });
 

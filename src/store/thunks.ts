@@ -6,7 +6,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import type { Api } from '../api/createApi';
-import { ApiError, toApiFailure, type ApiFailure } from '../api/failure';
+import { ApiError, isApiFailure, toApiFailure, type ApiFailure } from '../api/failure';
 import type { SocketManager } from '../services/socketManager';
 import type { PushService, Services } from '../services/types';
 import type { RootState } from './rootReducer';
@@ -60,8 +60,7 @@ export function createApiThunk<Result, Argument = void>(
     {
       condition: (argument, { getState }) => condition(getState(), argument),
       // Redux Toolkit's own errors, for `abort()` and for `condition`, have no `kind`.
-      serializeError: error =>
-        'kind' in Object(error) ? toApiFailure(error) : { kind: 'cancelled' },
+      serializeError: error => (isApiFailure(error) ? error : { kind: 'cancelled' }),
     },
   );
 }

@@ -11,7 +11,6 @@ const fixedColors = {
   photoControl: '#FFFFFF',
   onPhotoControl: '#18131A',
   onPhotoMuted: 'rgba(255, 255, 255, 0.55)',
-  transparent: 'transparent',
 };
 
 export const lightColors = {

@@ -65,17 +65,19 @@ function readAsDecimal(number: string): Digits | null {
   return integer === null ? null : { integer, fraction };
 }
 
-function reject(cause: AmountErrorCause): AmountResult {
+function rejectAmount(cause: AmountErrorCause): AmountResult {
   return { status: 'invalid', cause };
 }
 
 /** Moves the decimal point in the digit string, since 1.1 * 1e6 is inexact in floating point. */
 function scaleDigits({ integer, fraction }: Digits, exponent: number): AmountResult {
   if (/[1-9]/.test(fraction.slice(exponent))) {
-    return reject('fractional');
+    return rejectAmount('fractional');
   }
   const amountEur = Number(integer + fraction.slice(0, exponent).padEnd(exponent, '0'));
-  return amountEur > limits.amountMaxEur ? reject('too_large') : { status: 'parsed', amountEur };
+  return amountEur > limits.amountMaxEur
+    ? rejectAmount('too_large')
+    : { status: 'parsed', amountEur };
 }
 
 function parseNumber(number: string, exponent: number): AmountResult {
@@ -84,12 +86,12 @@ function parseNumber(number: string, exponent: number): AmountResult {
   const hasUnit = exponent > 0;
   // "1,500k" is 1,500 or 1,500,000, depending on the writer's locale.
   if (hasUnit && asInteger && asDecimal) {
-    return reject('ambiguous_separator');
+    return rejectAmount('ambiguous_separator');
   }
   // Euros have at most two decimals, so "1.500" is an integer and "1500.000" is a typo.
   const isDecimalValid = asDecimal !== null && (hasUnit || asDecimal.fraction.length <= 2);
   const digits = asInteger ?? (isDecimalValid ? asDecimal : null);
-  return digits ? scaleDigits(digits, exponent) : reject('misplaced_separator');
+  return digits ? scaleDigits(digits, exponent) : rejectAmount('misplaced_separator');
 }
 
 /**
@@ -99,21 +101,21 @@ function parseNumber(number: string, exponent: number): AmountResult {
 export function parseAmount(text: string): AmountResult {
   const normalizedText = normalizeAmountText(text);
   if (normalizedText === '') {
-    return reject('empty');
+    return rejectAmount('empty');
   }
   if (OTHER_CURRENCY.test(normalizedText)) {
-    return reject('other_currency');
+    return rejectAmount('other_currency');
   }
   if (/^\D*-\D*\d/.test(normalizedText)) {
-    return reject('negative');
+    return rejectAmount('negative');
   }
   if (RANGE.test(normalizedText)) {
-    return reject('range');
+    return rejectAmount('range');
   }
   const [, number, unit = ''] = AMOUNT.exec(normalizedText) ?? [];
   const exponent = UNIT_EXPONENTS.find(([pattern]) => pattern.test(unit))?.[1];
   if (number === undefined || exponent === undefined) {
-    return reject('not_a_number');
+    return rejectAmount('not_a_number');
   }
   return parseNumber(number, exponent);
 }

@@ -1,5 +1,5 @@
 import { version } from '../../../package.json';
-import { selectLanguage } from '../../../src/services/native/language';
+import { findSupportedLanguage } from '../../../src/services/native/language';
 import type { Services } from '../../../src/services/types';
 import { createFakePushService } from '../../fakePushService';
 import { SAMPLE_OPERATOR } from '../../sampleOperator';
@@ -21,7 +21,7 @@ export function createBrowserServices(): Services {
     openSocket,
     haptics: { playThreshold() {}, playSuccess() {} },
     system: {
-      getDeviceLanguage: () => selectLanguage(navigator.languages),
+      getDeviceLanguage: () => findSupportedLanguage(navigator.languages),
       openSettings,
       async hideSplash() {},
     },

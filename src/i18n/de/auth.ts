@@ -30,13 +30,9 @@ export const auth = {
   reset: {
     requestTitle: 'Passwort *vergessen?*',
     requestMessage: 'Gib deine E-Mail-Adresse ein, und wir schicken dir einen Code.',
-    sendCode: 'Code senden',
     confirmTitle: 'Sieh in *dein Postfach*',
     confirmMessage: 'Wenn es zu {{email}} ein Konto gibt, ist ein Code unterwegs.',
-    code: 'Code',
     newPassword: 'Neues Passwort',
     submit: 'Speichern und anmelden',
-    resend: 'Neuen Code senden',
-    resent: 'Ein neuer Code ist unterwegs.',
   },
 };

@@ -21,7 +21,6 @@ export const chat = {
   scrollToLatest: 'Zur neuesten Nachricht',
   loadOlder: 'Ältere Nachrichten anzeigen',
   retryOlder: 'Nicht geladen. Erneut versuchen',
-  linkFailed: 'Dieser Link lässt sich nicht öffnen.',
   offline: 'Du bist offline. Nachrichten werden später gesendet.',
   readOnly: 'Dieses Konto wurde gelöscht. Du kannst nicht antworten.',
   ended: 'Dieses Match wurde beendet.',

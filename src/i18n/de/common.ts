@@ -18,4 +18,5 @@ export const common = {
   loadFailedMessage: 'Beim Laden ist etwas schiefgegangen. Es ist nichts verloren.',
   offlineTitle: 'Du bist offline.',
   offlineMessage: 'Es geht weiter, sobald du wieder online bist.',
+  linkFailed: 'Dieser Link lässt sich nicht öffnen.',
 };

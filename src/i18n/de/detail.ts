@@ -14,7 +14,6 @@ export const detail = {
   cooperationSought: 'Offen für',
   cooperationOffered: 'Bietet',
   website: 'Website',
-  websiteFailed: 'Die Website ließ sich nicht öffnen.',
   fit: {
     title: 'Warum ihr *passt*',
     points: '{{points}} / {{maximum}}',

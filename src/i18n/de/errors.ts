@@ -1,7 +1,6 @@
 export const errors = {
   offline: 'Du bist offline. Versuch es erneut, sobald du Empfang hast.',
   timeout: 'Der Server hat nicht rechtzeitig geantwortet. Versuch es erneut.',
-  cancelled: 'Abgebrochen, bevor der Server geantwortet hat.',
   validation_failed: 'Einige Angaben sind ungültig. Prüfe sie und versuch es erneut.',
   unauthorized: 'Deine Sitzung ist abgelaufen. Melde dich erneut an.',
   invalid_credentials: 'E-Mail-Adresse und Passwort passen nicht zusammen.',

@@ -19,8 +19,5 @@ export const filters = {
   noCommunities: 'Tritt unter „Ich“ einer Community bei, um danach zu filtern.',
   reset: 'Zurücksetzen',
   apply: 'Anwenden',
-  discardTitle: 'Änderungen verwerfen?',
   discardMessage: 'Du hast diese Filter nicht angewendet.',
-  discard: 'Verwerfen',
-  keepEditing: 'Weiter bearbeiten',
 };

@@ -8,4 +8,13 @@ export const form = {
   maximumPrefix: 'Max. €',
   minimumLabel: 'Minimum in Euro',
   maximumLabel: 'Maximum in Euro',
+  mailCode: {
+    label: 'Code',
+    send: 'Code senden',
+    resend: 'Neuen Code senden',
+    resent: 'Ein neuer Code ist unterwegs.',
+  },
+  discardTitle: 'Änderungen verwerfen?',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
 };

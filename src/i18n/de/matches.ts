@@ -5,7 +5,6 @@ export const matches = {
   messages: 'Nachrichten',
   newMatchNotice: 'Neues Match mit {{name}}',
   newMatch: 'Neues Match',
-  likesTitle: 'Likes für dich',
   likesWaiting_one: '{{count, number}} Profil wartet auf Antwort',
   likesWaiting_other: '{{count, number}} Profile warten auf Antwort',
   noLikes: 'Keine offenen Likes',

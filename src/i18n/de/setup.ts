@@ -135,9 +135,6 @@ export const setup = {
   edit: {
     title: 'Profil bearbeiten',
     saved: 'Profil gespeichert',
-    discardTitle: 'Änderungen verwerfen?',
     discardMessage: 'Dein Profil bleibt, wie es war.',
-    discard: 'Verwerfen',
-    keepEditing: 'Weiter bearbeiten',
   },
 };

@@ -30,13 +30,9 @@ export const auth = {
   reset: {
     requestTitle: 'Reset *your password*',
     requestMessage: "Enter your e-mail address and we'll send you a code.",
-    sendCode: 'Send code',
     confirmTitle: 'Check *your inbox*',
     confirmMessage: 'If {{email}} has an account, a code is on its way.',
-    code: 'Code',
     newPassword: 'New password',
     submit: 'Save and log in',
-    resend: 'Send a new code',
-    resent: 'A new code is on its way.',
   },
 };

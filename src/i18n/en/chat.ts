@@ -21,7 +21,6 @@ export const chat = {
   scrollToLatest: 'Go to the latest message',
   loadOlder: 'Show older messages',
   retryOlder: "Older messages didn't load. Try again",
-  linkFailed: "That link can't be opened.",
   offline: "You're offline. Messages will be sent later.",
   readOnly: "This account has been deleted. You can't reply.",
   ended: 'This match has ended.',

@@ -18,4 +18,5 @@ export const common = {
   loadFailedMessage: 'Something went wrong on the way. Nothing is lost.',
   offlineTitle: "You're offline.",
   offlineMessage: 'This will load as soon as you are back online.',
+  linkFailed: "That link can't be opened.",
 };

@@ -14,7 +14,6 @@ export const detail = {
   cooperationSought: 'Open to',
   cooperationOffered: 'Offers',
   website: 'Website',
-  websiteFailed: "That website couldn't be opened.",
   fit: {
     title: 'Why you *fit*',
     points: '{{points}} / {{maximum}}',

@@ -1,7 +1,6 @@
 export const errors = {
   offline: "You're offline. Try again when you have a connection.",
   timeout: "The server didn't answer in time. Try again.",
-  cancelled: 'Cancelled before the server answered.',
   validation_failed: "Some of your input isn't valid. Check it and try again.",
   unauthorized: 'Your session has ended. Log in again.',
   invalid_credentials: "That e-mail address and password don't match.",

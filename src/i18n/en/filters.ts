@@ -19,8 +19,5 @@ export const filters = {
   noCommunities: 'Join a community under Me to filter by it.',
   reset: 'Reset',
   apply: 'Apply',
-  discardTitle: 'Discard your changes?',
   discardMessage: "You haven't applied these filters.",
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };

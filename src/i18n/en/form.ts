@@ -8,4 +8,13 @@ export const form = {
   maximumPrefix: 'Max €',
   minimumLabel: 'Minimum in euros',
   maximumLabel: 'Maximum in euros',
+  mailCode: {
+    label: 'Code',
+    send: 'Send code',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way.',
+  },
+  discardTitle: 'Discard your changes?',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
 };

@@ -5,7 +5,6 @@ export const matches = {
   messages: 'Messages',
   newMatchNotice: 'New match with {{name}}',
   newMatch: 'New match',
-  likesTitle: 'Likes you',
   likesWaiting_one: '{{count, number}} profile awaits your answer',
   likesWaiting_other: '{{count, number}} profiles await your answer',
   noLikes: 'No likes are waiting',

@@ -134,9 +134,6 @@ export const setup = {
   edit: {
     title: 'Edit profile',
     saved: 'Profile saved',
-    discardTitle: 'Discard your changes?',
     discardMessage: 'Your profile stays as it was.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
 };

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 import type { Credentials } from '../../api/generated/schema';
 import { Button } from '../../components/Button';
 import { FormPasswordField } from '../../components/form/FormPasswordField';
+import { SingleStepForm } from '../../components/form/SingleStepForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { logIn, useAppDispatch } from '../../store';
-import { AuthForm } from './AuthForm';
 import { EmailField } from './EmailField';
 import { SessionExpiredBanner } from './SessionExpiredBanner';
 
@@ -22,7 +22,7 @@ export function LogInScreen({ navigation, route }: RootScreenProps<'LogIn'>) {
     invalid_credentials: 'password',
   });
   return (
-    <AuthForm
+    <SingleStepForm
       title={t('auth.logInScreen.title')}
       message={t('auth.logInScreen.message')}
       submitLabel={t('auth.logIn')}
@@ -50,6 +50,6 @@ export function LogInScreen({ navigation, route }: RootScreenProps<'LogIn'>) {
           onPress={() => navigation.replace('SignUp')}
         />
       </View>
-    </AuthForm>
+    </SingleStepForm>
   );
 }

@@ -2,15 +2,14 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FormMailCodeField } from '../../components/form/FormMailCodeField';
 import { FormPasswordField } from '../../components/form/FormPasswordField';
-import { FormTextField } from '../../components/form/FormTextField';
+import { SingleStepForm } from '../../components/form/SingleStepForm';
 import { showToast } from '../../components/ToastHost';
 import { useFailureToast } from '../../hooks/useFailureToast';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { confirmPasswordReset, requestPasswordReset, useAppDispatch } from '../../store';
-import { validateMailCode } from '../../utils/validation/validators';
-import { AuthForm } from './AuthForm';
 
 export function NewPasswordScreen({ navigation, route }: RootScreenProps<'NewPassword'>) {
   const { email } = route.params;
@@ -29,26 +28,22 @@ export function NewPasswordScreen({ navigation, route }: RootScreenProps<'NewPas
     setIsResending(true);
     dispatch(requestPasswordReset({ email }))
       .unwrap()
-      .then(() => showToast('success', t('auth.reset.resent')))
+      .then(() => showToast('success', t('form.mailCode.resent')))
       .catch(showFailure)
       .finally(() => setIsResending(false));
   }
 
   return (
-    <AuthForm
+    <SingleStepForm
       title={t('auth.reset.confirmTitle')}
       message={t('auth.reset.confirmMessage', { email })}
       submitLabel={t('auth.reset.submit')}
       submission={submission}
       onBack={navigation.goBack}
     >
-      <FormTextField
+      <FormMailCodeField
         control={form.control}
         name="code"
-        label={t('auth.reset.code')}
-        rules={{ validate: validateMailCode }}
-        inputMode="numeric"
-        autoComplete="one-time-code"
         onNext={() => form.setFocus('password')}
       />
       <FormPasswordField
@@ -60,11 +55,11 @@ export function NewPasswordScreen({ navigation, route }: RootScreenProps<'NewPas
         onSubmitEditing={submission.submit}
       />
       <Button
-        label={t('auth.reset.resend')}
+        label={t('form.mailCode.resend')}
         variant="text"
         isLoading={isResending}
         onPress={resendCode}
       />
-    </AuthForm>
+    </SingleStepForm>
   );
 }

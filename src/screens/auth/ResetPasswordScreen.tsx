@@ -1,10 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PasswordResetRequest } from '../../api/generated/schema';
+import { SingleStepForm } from '../../components/form/SingleStepForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { requestPasswordReset, useAppDispatch } from '../../store';
-import { AuthForm } from './AuthForm';
 import { EmailField } from './EmailField';
 
 export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'ResetPassword'>) {
@@ -19,10 +19,10 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
     navigation.navigate('NewPassword', { email: email.trim() });
   });
   return (
-    <AuthForm
+    <SingleStepForm
       title={t('auth.reset.requestTitle')}
       message={t('auth.reset.requestMessage')}
-      submitLabel={t('auth.reset.sendCode')}
+      submitLabel={t('form.mailCode.send')}
       submission={submission}
       onBack={navigation.goBack}
     >
@@ -32,6 +32,6 @@ export function ResetPasswordScreen({ navigation, route }: RootScreenProps<'Rese
         enterKeyHint="send"
         onSubmitEditing={submission.submit}
       />
-    </AuthForm>
+    </SingleStepForm>
   );
 }

@@ -5,12 +5,12 @@ import type { Credentials } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { FormPasswordField } from '../../components/form/FormPasswordField';
+import { SingleStepForm } from '../../components/form/SingleStepForm';
 import { Touchable } from '../../components/Touchable';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { RootScreenProps } from '../../navigation/routes';
 import { signUp, useAppDispatch } from '../../store';
 import { sizes } from '../../theme';
-import { AuthForm } from './AuthForm';
 import { EmailField } from './EmailField';
 
 const LEGAL_DOCUMENTS = ['terms', 'privacy'] as const;
@@ -26,7 +26,7 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
     email_taken: 'email',
   });
   return (
-    <AuthForm
+    <SingleStepForm
       title={t('auth.signUpScreen.title')}
       message={t('auth.signUpScreen.message')}
       submitLabel={t('auth.signUpScreen.submit')}
@@ -72,7 +72,7 @@ export function SignUpScreen({ navigation }: RootScreenProps<'SignUp'>) {
         variant="text"
         onPress={() => navigation.replace('LogIn', { email: form.getValues('email') })}
       />
-    </AuthForm>
+    </SingleStepForm>
   );
 }
 

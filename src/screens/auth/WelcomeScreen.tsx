@@ -20,7 +20,7 @@ type Props = {
   renderFooter?: (logIn: (credentials: Credentials) => void) => ReactNode;
 };
 
-const SHORT_SCREEN_HEIGHT = 640;
+const MIN_LARGE_TEXT_HEIGHT = 640;
 
 export function WelcomeScreen({ renderFooter }: Props) {
   const { t } = useTranslation();
@@ -28,7 +28,7 @@ export function WelcomeScreen({ renderFooter }: Props) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const showFailure = useFailureToast();
-  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
+  const hasSmallText = useWindowDimensions().height < MIN_LARGE_TEXT_HEIGHT;
 
   function logInWith(credentials: Credentials) {
     dispatch(logIn(credentials)).unwrap().catch(showFailure);
@@ -46,10 +46,10 @@ export function WelcomeScreen({ renderFooter }: Props) {
         <View style={styles.statement}>
           <AccentTitle
             text={t('auth.welcome.title')}
-            variant={isShortScreen ? 'title' : 'display'}
+            variant={hasSmallText ? 'title' : 'display'}
             align="center"
           />
-          <AppText variant={isShortScreen ? 'detail' : 'body'} color="textMuted" align="center">
+          <AppText variant={hasSmallText ? 'detail' : 'body'} color="textMuted" align="center">
             {t('auth.welcome.message')}
           </AppText>
         </View>

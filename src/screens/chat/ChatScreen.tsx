@@ -16,7 +16,7 @@ import {
 } from '../../store';
 import { createThemedStyles } from '../../theme';
 import { getPartnerName } from '../../utils/partnerName';
-import { ConnectedOfflineBanner } from '../overlays';
+import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
 import { SafetySheet, type SafetyView } from '../safety/SafetySheet';
 import { ChatHeader } from './ChatHeader';
 import { ChatSkeleton } from './ChatSkeleton';

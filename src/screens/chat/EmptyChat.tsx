@@ -7,11 +7,11 @@ import { Logo } from '../../components/Logo';
 import { PartnerLogo } from '../../components/PartnerLogo';
 import { Tag } from '../../components/Tag';
 import { WrapRow } from '../../components/WrapRow';
+import { useCommonLabels } from '../../hooks/useCommonLabels';
 import { useLanguage } from '../../i18n';
 import { selectOwnProfile, useAppSelector } from '../../store';
 import { createThemedStyles, LOGO_RADIUS_RATIO } from '../../theme';
 import { formatDate } from '../../utils/formatTime';
-import { useCommonLabels } from './useCommonLabels';
 
 type Props = {
   match: Match;

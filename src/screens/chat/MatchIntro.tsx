@@ -3,11 +3,11 @@ import { View } from 'react-native';
 import type { Match } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
+import { useCommonLabels } from '../../hooks/useCommonLabels';
 import { useLanguage } from '../../i18n';
 import { createThemedStyles, radii } from '../../theme';
 import { joinWithDots } from '../../utils/formatProfile';
 import { formatDate } from '../../utils/formatTime';
-import { useCommonLabels } from './useCommonLabels';
 
 type Props = {
   match: Match;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { showToast } from '../../components/ToastHost';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { splitLinks } from '../../utils/splitLinks';
 
 type Props = {
@@ -13,15 +13,9 @@ type Props = {
 
 export function MessageText({ text, isOwn, isInteractive }: Props) {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   if (!isInteractive) {
     return <AppText>{text}</AppText>;
-  }
-
-  function openLink(url: string) {
-    // Android resolves only a lower-case scheme, and a keyboard capitalizes the first letter.
-    Linking.openURL(url.replace(/^https?/i, scheme => scheme.toLowerCase())).catch(() =>
-      showToast('error', t('chat.linkFailed')),
-    );
   }
 
   return (

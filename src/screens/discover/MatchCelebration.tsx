@@ -12,17 +12,16 @@ import { Footer } from '../../components/Footer';
 import { Sheet } from '../../components/Sheet';
 import { Tag } from '../../components/Tag';
 import { WrapRow } from '../../components/WrapRow';
+import { useCommonLabels } from '../../hooks/useCommonLabels';
 import { useServices } from '../../services/ServicesContext';
 import {
-  celebrationDismissed,
+  announcementDismissed,
   selectCelebratedMatch,
   selectOwnProfile,
-  selectSuggestion,
   useAppDispatch,
   useAppSelector,
 } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
-import { getCommonLabels } from '../../utils/profileOverlap';
 import { MatchLogos } from './MatchLogos';
 
 type SheetProps = {
@@ -51,14 +50,13 @@ function MatchSheet({ match, ownProfile }: SheetProps) {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const suggestion = useAppSelector(state => selectSuggestion(state, match.partner.id));
   const [choice, setChoice] = useState<'chat' | 'stay' | null>(null);
-  const commonLabels = suggestion ? getCommonLabels(t, ownProfile, suggestion) : [];
+  const commonLabels = useCommonLabels(match.partner.id);
 
   useEffect(() => haptics.playSuccess(), [haptics]);
 
   function finishCelebration() {
-    dispatch(celebrationDismissed());
+    dispatch(announcementDismissed(match.id));
     if (choice === 'chat') {
       navigation.navigate('Chat', { matchId: match.id });
     }

@@ -78,10 +78,10 @@ export function FiltersSheet({ onDismissed }: Props) {
       <ConfirmDialog
         isVisible={phase === 'confirmingDiscard'}
         icon={SlidersHorizontal}
-        title={t('filters.discardTitle')}
+        title={t('form.discardTitle')}
         message={t('filters.discardMessage')}
-        confirmLabel={t('filters.discard')}
-        cancelLabel={t('filters.keepEditing')}
+        confirmLabel={t('form.discard')}
+        cancelLabel={t('form.keepEditing')}
         onConfirm={() => setPhase('discarding')}
         onCancel={() => setPhase('editing')}
         onDismissed={() => phase === 'discarding' && setPhase('closed')}

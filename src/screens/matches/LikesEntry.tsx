@@ -27,7 +27,7 @@ export function LikesEntry({ isHiddenWithoutLikes = false }: Props) {
   const summary = count === 0 ? t('matches.noLikes') : t('matches.likesWaiting', { count });
   return (
     <Touchable
-      label={`${t('matches.likesTitle')}, ${summary}`}
+      label={`${t('likes.title')}, ${summary}`}
       onPress={() => navigation.navigate('Likes')}
       style={styles.entry}
     >
@@ -35,7 +35,7 @@ export function LikesEntry({ isHiddenWithoutLikes = false }: Props) {
         <Icon icon={Heart} size={20} color="primaryText" isFilled={count > 0} />
       </View>
       <View style={styles.texts}>
-        <AppText variant="bodyStrong">{t('matches.likesTitle')}</AppText>
+        <AppText variant="bodyStrong">{t('likes.title')}</AppText>
         <AppText variant="caption" color="textMuted">
           {summary}
         </AppText>

@@ -19,7 +19,7 @@ import {
 } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
 import { MatchCelebration } from '../discover/MatchCelebration';
-import { ConnectedOfflineBanner } from '../overlays';
+import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
 import { LikesEntry } from './LikesEntry';
 import { MatchesSkeleton } from './MatchesSkeleton';
 import { MatchList } from './MatchList';

@@ -5,11 +5,11 @@ import Scale from 'lucide-react-native/icons/scale';
 import Shapes from 'lucide-react-native/icons/shapes';
 import Type from 'lucide-react-native/icons/type';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/ToastHost';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { DocumentScreen } from '../legal/DocumentScreen';
 
 const CREDITS = [
@@ -33,6 +33,7 @@ const CREDITS = [
 
 export function CreditsScreen() {
   const { t } = useTranslation();
+  const openLink = useOpenLink();
   return (
     <DocumentScreen title={t('me.credits.title')}>
       <AppText color="textMuted">{t('me.credits.message')}</AppText>
@@ -45,9 +46,7 @@ export function CreditsScreen() {
             label={name}
             description={t(`me.credits.${key}`)}
             trailing={<Icon icon={ExternalLink} size={18} color="textMuted" />}
-            onPress={() =>
-              Linking.openURL(url).catch(() => showToast('error', t('chat.linkFailed')))
-            }
+            onPress={() => openLink(url)}
           />
         ))}
       </View>

@@ -3,6 +3,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { AppText } from '../../components/AppText';
 import { BrandMark } from '../../components/BrandMark';
 import { ListRow } from '../../components/ListRow';
@@ -11,14 +12,13 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/ServicesContext';
 import { selectOwnProfile, useAppSelector } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
-import { ConnectedOfflineBanner } from '../overlays';
+import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { CommunitiesSection } from './CommunitiesSection';
 import { OwnCard } from './OwnCard';
 import { SettingsSection } from './SettingsSection';
 import { useLogOut } from './useLogOut';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 /** Keeps the result of a join, which appears below its field, above the keyboard. */
 const KEYBOARD_OFFSET = 64;

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import type { LucideIcon } from 'lucide-react-native';
+import { useState } from 'react';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useFailureToast } from '../../hooks/useFailureToast';
 

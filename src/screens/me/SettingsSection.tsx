@@ -9,7 +9,7 @@ import { Banner } from '../../components/Banner';
 import { useServices } from '../../services/ServicesContext';
 import {
   registerPush,
-  selectAccount,
+  selectAreNotificationsEnabled,
   selectIsInForeground,
   selectIsPaused,
   selectLanguage,
@@ -29,10 +29,9 @@ export function SettingsSection() {
   const dispatch = useAppDispatch();
   const { system } = useServices();
   const isPaused = useAppSelector(selectIsPaused);
-  const account = useAppSelector(selectAccount);
   const language = useAppSelector(selectLanguage);
   const isInForeground = useAppSelector(selectIsInForeground);
-  const areNotificationsEnabled = account?.notificationsEnabled ?? false;
+  const areNotificationsEnabled = useAppSelector(selectAreNotificationsEnabled);
   const isPushDenied = useAppSelector(selectPushPermission) === 'denied' && areNotificationsEnabled;
   const [isLanguageSheetVisible, setIsLanguageSheetVisible] = useState(false);
   const hasOpenedSettings = useRef(false);

@@ -1,63 +1,49 @@
-import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../api/generated/limits';
 import type { CodeInput } from '../../api/generated/schema';
 import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
-import { FormTextField } from '../../components/form/FormTextField';
-import { FormScreen } from '../../components/FormScreen';
-import { ScreenIntro } from '../../components/ScreenIntro';
+import { FormMailCodeField } from '../../components/form/FormMailCodeField';
+import { SingleStepForm } from '../../components/form/SingleStepForm';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import { confirmEmailVerification, useAppDispatch } from '../../store';
-import { validateMailCode } from '../../utils/validation/validators';
 
 type Props = {
-  header: ReactNode;
   email: string;
   isResending: boolean;
   onResend: () => void;
+  onBack: () => void;
 };
 
-export function VerificationCodeForm({ header, email, isResending, onResend }: Props) {
+export function VerificationCodeForm({ email, isResending, onResend, onBack }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const form = useForm<CodeInput>({ defaultValues: { code: '' } });
-  const { submit, isSubmitting, error } = useFormSubmit(
+  const submission = useFormSubmit(
     form,
     values => dispatch(confirmEmailVerification(values)).unwrap(),
     { invalid_code: 'code' },
   );
   return (
-    <FormScreen
-      header={header}
-      footer={
-        <>
-          <ErrorText message={error} />
-          <Button label={t('me.verifyEmail.submit')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+    <SingleStepForm
+      title={t('me.verifyEmail.codeTitle')}
+      message={t('me.verifyEmail.codeMessage', { email, length: limits.mailCodeLength })}
+      submitLabel={t('me.verifyEmail.submit')}
+      submission={submission}
+      onBack={onBack}
     >
-      <ScreenIntro
-        title={t('me.verifyEmail.codeTitle')}
-        message={t('me.verifyEmail.codeMessage', { email, length: limits.mailCodeLength })}
-      />
-      <FormTextField
+      <FormMailCodeField
         control={form.control}
         name="code"
-        rules={{ validate: validateMailCode }}
-        label={t('me.verifyEmail.code')}
-        inputMode="numeric"
-        autoComplete="one-time-code"
         autoFocus
-        onSubmitEditing={submit}
+        onSubmitEditing={submission.submit}
       />
       <Button
-        label={t('me.verifyEmail.resend')}
+        label={t('form.mailCode.resend')}
         variant="text"
         isLoading={isResending}
         onPress={onResend}
       />
-    </FormScreen>
+    </SingleStepForm>
   );
 }

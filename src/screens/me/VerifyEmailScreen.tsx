@@ -36,7 +36,7 @@ export function VerifyEmailScreen() {
     try {
       await dispatch(requestEmailVerification()).unwrap();
       if (hasSentCode) {
-        showToast('success', t('me.verifyEmail.resent'));
+        showToast('success', t('form.mailCode.resent'));
       }
       setHasSentCode(true);
     } catch (error) {
@@ -57,10 +57,10 @@ export function VerifyEmailScreen() {
   if (hasSentCode && !isEmailVerified) {
     return (
       <VerificationCodeForm
-        header={header}
         email={email}
         isResending={isSending}
         onResend={sendCode}
+        onBack={navigation.goBack}
       />
     );
   }
@@ -71,7 +71,7 @@ export function VerifyEmailScreen() {
         isEmailVerified ? (
           <Button label={t('common.done')} onPress={navigation.goBack} />
         ) : (
-          <Button label={t('me.verifyEmail.sendCode')} isLoading={isSending} onPress={sendCode} />
+          <Button label={t('form.mailCode.send')} isLoading={isSending} onPress={sendCode} />
         )
       }
     >

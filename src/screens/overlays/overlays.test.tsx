@@ -5,7 +5,9 @@ import { renderWithApp } from '../../../test/render';
 import { advanceTime, setOnline } from '../../../test/testApp';
 import { ToastHost } from '../../components/ToastHost';
 import { loadMatches, swipeProfile } from '../../store';
-import { ConnectedOfflineBanner, MatchNotice, WaitingDialog } from '.';
+import { ConnectedOfflineBanner } from './ConnectedOfflineBanner';
+import { MatchNotice } from './MatchNotice';
+import { WaitingDialog } from './WaitingDialog';
 
 const WAITING_TITLE = 'Poor connection – waiting…';
 

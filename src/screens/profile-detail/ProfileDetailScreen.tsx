@@ -36,7 +36,7 @@ export function ProfileDetailScreen({ route, navigation }: RootScreenProps<'Prof
     }
   }
 
-  function swipe(decision: SwipeDecision) {
+  function handleSwipe(decision: SwipeDecision) {
     dispatch(swipeProfile({ toId: profileId, decision }));
     goBack();
   }
@@ -54,7 +54,7 @@ export function ProfileDetailScreen({ route, navigation }: RootScreenProps<'Prof
         suggestion={suggestion}
         onBack={goBack}
         onReport={() => setSafetyView('menu')}
-        onSwipe={source === 'chat' ? undefined : swipe}
+        onSwipe={source === 'chat' ? undefined : handleSwipe}
       />
       <SafetySheet
         view={safetyView}

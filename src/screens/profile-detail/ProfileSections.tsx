@@ -1,13 +1,13 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 import type { Founder, Profile } from '../../api/generated/schema';
 import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { OverlapTags } from '../../components/OverlapTags';
-import { showToast } from '../../components/ToastHost';
 import { Touchable } from '../../components/Touchable';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { createThemedStyles, radii, sizes } from '../../theme';
 import { getInitials } from '../../utils/monogram';
 
@@ -106,18 +106,11 @@ function FounderRow({ name, role, bio }: Founder) {
 }
 
 function WebsiteLink({ url }: { url: string }) {
-  const { t } = useTranslation();
+  const openLink = useOpenLink();
   const styles = useStyles();
   const label = url.replace(/^https?:\/\/|\/$/g, '');
   return (
-    <Touchable
-      role="link"
-      label={label}
-      onPress={() =>
-        Linking.openURL(url).catch(() => showToast('error', t('detail.websiteFailed')))
-      }
-      style={styles.link}
-    >
+    <Touchable role="link" label={label} onPress={() => openLink(url)} style={styles.link}>
       <AppText font="medium" color="primaryText" numberOfLines={1} style={styles.linkLabel}>
         {label}
       </AppText>

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { useServices } from '../../services/ServicesContext';
+import { toError } from '../../utils/toError';
 import { RecoveryScreen } from './RecoveryScreen';
 
 /** Reports a rendering error and shows the recovery screen. It does not depend on the store. */
@@ -8,7 +9,7 @@ export function RecoveryBoundary({ children }: PropsWithChildren) {
   const { crashReporter, system } = useServices();
 
   function reportError(error: unknown) {
-    crashReporter.recordError(error instanceof Error ? error : new Error(String(error)));
+    crashReporter.recordError(toError(error));
     // An error during the first render would otherwise leave the splash screen on top.
     void system.hideSplash();
   }

@@ -38,7 +38,7 @@ function ProfileEditor({ navigation, profile }: Props & { profile: OwnProfile })
   }, [isSaved, navigation]);
 
   async function saveChanges() {
-    if (await profileForm.save(profile.status)) {
+    if (await profileForm.saveForm(profile.status)) {
       showToast('success', t('setup.edit.saved'));
       setIsSaved(true);
     }
@@ -76,10 +76,10 @@ function ProfileEditor({ navigation, profile }: Props & { profile: OwnProfile })
       <ConfirmDialog
         isVisible={blockedAction !== null}
         icon={Undo2}
-        title={t('setup.edit.discardTitle')}
+        title={t('form.discardTitle')}
         message={t('setup.edit.discardMessage')}
-        confirmLabel={t('setup.edit.discard')}
-        cancelLabel={t('setup.edit.keepEditing')}
+        confirmLabel={t('form.discard')}
+        cancelLabel={t('form.keepEditing')}
         onConfirm={discardChanges}
         onCancel={() => setBlockedAction(null)}
       />

@@ -61,7 +61,7 @@ export function ProfileSetupScreen({ navigation }: RootScreenProps<'ProfileSetup
   }
 
   async function openNextStep(targetStep: ProfileStep) {
-    if (await profileForm.validate()) {
+    if (await profileForm.validateForm()) {
       openStep(targetStep);
     }
   }
@@ -80,7 +80,7 @@ export function ProfileSetupScreen({ navigation }: RootScreenProps<'ProfileSetup
       intro={<StepIntro step={step} kind={form.getValues('kind')} />}
       submitLabel={t(nextStep ? 'setup.next' : 'setup.finish')}
       needsImages={!nextStep}
-      onSubmit={() => (nextStep ? openNextStep(nextStep) : profileForm.save('live'))}
+      onSubmit={() => (nextStep ? openNextStep(nextStep) : profileForm.saveForm('live'))}
     />
   );
 }

@@ -1,7 +1,7 @@
 import { languageValues, type Language } from '../../api/generated/schema';
 
 /** Returns the first supported language among the BCP 47 `languageTags`, or English. */
-export function selectLanguage(languageTags: readonly string[]): Language {
+export function findSupportedLanguage(languageTags: readonly string[]): Language {
   const supportedLanguages = languageTags.flatMap(tag =>
     languageValues.filter(language => language === tag.split('-')[0]),
   );

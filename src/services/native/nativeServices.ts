@@ -6,7 +6,7 @@ import { openSettings } from 'react-native-permissions';
 import type { AppConfig, CrashReporter, Services } from '../types';
 import { createConnectivity } from './connectivity';
 import { images } from './images';
-import { selectLanguage } from './language';
+import { findSupportedLanguage } from './language';
 import { location } from './location';
 import { createPushService, type PushTokenSource } from './push';
 import { bindSocket } from './socket';
@@ -35,7 +35,8 @@ export function createNativeServices(
       playSuccess: () => triggerHaptic('notificationSuccess'),
     },
     system: {
-      getDeviceLanguage: () => selectLanguage(getLocales().map(locale => locale.languageTag)),
+      getDeviceLanguage: () =>
+        findSupportedLanguage(getLocales().map(locale => locale.languageTag)),
       openSettings: () => openSettings(),
       hideSplash: () => BootSplash.hide({ fade: true }),
     },

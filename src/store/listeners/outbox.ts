@@ -11,7 +11,7 @@ import {
 } from '../events';
 import { loadMatch, loadMatches } from '../matchThunks';
 import {
-  findUnsentMessage,
+  selectUnsentMessage,
   messageQueued,
   messageRetried,
   messageTimedOut,
@@ -32,14 +32,15 @@ function transmitMessage({ extra }: ListenerApi, { matchId, text, clientId }: Me
 function isPersisted(action: UnknownAction, clientId: string): boolean {
   return (
     action.type === REMEMBER_PERSISTED &&
-    findUnsentMessage(action.payload as RootState, clientId) !== undefined
+    selectUnsentMessage(action.payload as RootState, clientId) !== undefined
   );
 }
 
 /** Sends the message, and marks it as failed unless the server answers in time. */
 async function deliverMessage(listenerApi: ListenerApi, clientId: string) {
-  const isSending = (state: RootState) => findUnsentMessage(state, clientId)?.status === 'sending';
-  const message = findUnsentMessage(listenerApi.getState(), clientId);
+  const isSending = (state: RootState) =>
+    selectUnsentMessage(state, clientId)?.status === 'sending';
+  const message = selectUnsentMessage(listenerApi.getState(), clientId);
   if (!message) {
     return;
   }
@@ -110,7 +111,7 @@ export function addOutboxListeners(startListening: StartListening): void {
   startListening({
     actionCreator: messageAcked,
     effect: ({ payload: ack }, { dispatch, getState }) => {
-      const unsent = findUnsentMessage(getState(), ack.clientId);
+      const unsent = selectUnsentMessage(getState(), ack.clientId);
       const senderId = selectUserId(getState());
       if (unsent && senderId !== null) {
         const { matchId, text, createdAt: sentAt } = unsent;
@@ -126,7 +127,7 @@ export function addOutboxListeners(startListening: StartListening): void {
   startListening({
     actionCreator: messageRejected,
     effect: ({ payload: { clientId } }, { dispatch, getState }) => {
-      const unsent = findUnsentMessage(getState(), clientId);
+      const unsent = selectUnsentMessage(getState(), clientId);
       if (unsent?.status === 'rejected') {
         void dispatch(loadMatch({ matchId: unsent.matchId, isBlocking: false }));
       }

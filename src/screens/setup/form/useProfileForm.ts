@@ -73,7 +73,7 @@ export function useProfileForm(initial: ProfileDraft, scope: 'reachedSteps' | 'a
   }
 
   /** Reports whether the form is valid, and otherwise reveals the first invalid field. */
-  async function validate(): Promise<boolean> {
+  async function validateForm(): Promise<boolean> {
     setSaveError(undefined);
     // Unlike `trigger`, a submit makes each later keystroke validate its field again.
     await form.handleSubmit(() => undefined)();
@@ -98,8 +98,8 @@ export function useProfileForm(initial: ProfileDraft, scope: 'reachedSteps' | 'a
   }
 
   /** Reports whether the profile was saved. */
-  async function save(status: ProfileStatus): Promise<boolean> {
-    if (!(await validate())) {
+  async function saveForm(status: ProfileStatus): Promise<boolean> {
+    if (!(await validateForm())) {
       return false;
     }
     const values = form.getValues();
@@ -115,5 +115,5 @@ export function useProfileForm(initial: ProfileDraft, scope: 'reachedSteps' | 'a
     }
   }
 
-  return { form, uploads, step, isSaving, saveError, showStep, validate, save };
+  return { form, uploads, step, isSaving, saveError, showStep, validateForm, saveForm };
 }

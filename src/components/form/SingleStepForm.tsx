@@ -1,20 +1,28 @@
 import type { PropsWithChildren } from 'react';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
-import { FormScreen } from '../../components/FormScreen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScreenIntro } from '../../components/ScreenIntro';
-import type { useFormSubmit } from '../../hooks/useFormSubmit';
+import { Button } from '../Button';
+import { ErrorText } from '../ErrorText';
+import { FormScreen } from '../FormScreen';
+import { ScreenHeader } from '../ScreenHeader';
+import { ScreenIntro } from '../ScreenIntro';
 
 type Props = PropsWithChildren<{
   title: string;
   message: string;
   submitLabel: string;
-  submission: ReturnType<typeof useFormSubmit>;
+  /** The result of `useFormSubmit`. */
+  submission: { submit: () => void; isSubmitting: boolean; error: string | undefined };
   onBack: () => void;
 }>;
 
-export function AuthForm({ title, message, submitLabel, submission, onBack, children }: Props) {
+/** A screen with an intro, the fields in `children` and one submit button. */
+export function SingleStepForm({
+  title,
+  message,
+  submitLabel,
+  submission,
+  onBack,
+  children,
+}: Props) {
   const { submit, isSubmitting, error } = submission;
   return (
     <FormScreen

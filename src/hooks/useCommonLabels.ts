@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { selectOwnProfile, selectSuggestion, useAppSelector } from '../../store';
-import { getCommonLabels } from '../../utils/profileOverlap';
+import { selectOwnProfile, selectSuggestion, useAppSelector } from '../store';
+import { getCommonLabels } from '../utils/profileOverlap';
 
 /** Returns what the member and the partner have in common, or nothing until that is loaded. */
 export function useCommonLabels(partnerId: string): string[] {

@@ -1,3 +1,0 @@
-export { ConnectedOfflineBanner } from './ConnectedOfflineBanner';
-export { MatchNotice } from './MatchNotice';
-export { WaitingDialog } from './WaitingDialog';
