@@ -21,7 +21,7 @@ test('role and basics', async ({ page, device, backend, form, t, capture }) => {
   await form.getInput(t('setup.city.search')).fill('münch');
   await capture('setup-city-results');
 
-  await form.getButton('Munich').click();
+  await page.getByRole('button', { name: /^(Munich|München)$/ }).click();
   await form.fillBasics('Gridwise');
   await form.selectChips(t('enums.industry.enterprise_software'), t('enums.industry.fintech'));
   await form

@@ -4,6 +4,7 @@ import type { Profile } from '../api/generated/schema';
 import { joinWithDots } from '../utils/formatProfile';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
+import { useCityName } from './useCityName';
 
 type Props = {
   profile: Profile;
@@ -19,6 +20,7 @@ const MAX_LARGE_NAME_LENGTH = 22;
 
 export function ProfileHeading({ profile, note, isTruncated = false, logoSize = 48 }: Props) {
   const { t } = useTranslation();
+  const cityName = useCityName(profile);
   return (
     <View style={styles.row}>
       <Logo name={profile.name} logoUrl={profile.logoUrl} size={logoSize} />
@@ -38,7 +40,7 @@ export function ProfileHeading({ profile, note, isTruncated = false, logoSize = 
           numberOfLines={isTruncated ? 1 : undefined}
           isCompact={isTruncated}
         >
-          {joinWithDots([t(`enums.kind.${profile.kind}`), profile.city, note])}
+          {joinWithDots([t(`enums.kind.${profile.kind}`), cityName, note])}
         </AppText>
       </View>
     </View>

@@ -6,6 +6,7 @@ import { ChipSelect } from '../../components/ChipSelect';
 import { Field } from '../../components/Field';
 import { FormAmountRange } from '../../components/form/FormAmountRange';
 import { FormTextField } from '../../components/form/FormTextField';
+import { useCityName } from '../../components/useCityName';
 import { selectCommunities, selectOwnProfile, useAppSelector } from '../../store';
 import { validateText } from '../../utils/validation/validators';
 import { CountryField } from './CountryField';
@@ -22,6 +23,7 @@ export function FilterFields({ form }: Props) {
   const { t } = useTranslation();
   const { control } = form;
   const ownProfile = useAppSelector(selectOwnProfile);
+  const cityName = useCityName(ownProfile);
   const communities = useAppSelector(selectCommunities);
   const industries = useController({ control, name: 'industries' }).field;
   const stages = useController({ control, name: 'stages' }).field;
@@ -60,11 +62,7 @@ export function FilterFields({ form }: Props) {
           onChange={stages.onChange}
         />
       </Field>
-      <RadiusField
-        city={ownProfile?.city ?? null}
-        radiusKm={radiusKm.value}
-        onChange={radiusKm.onChange}
-      />
+      <RadiusField city={cityName} radiusKm={radiusKm.value} onChange={radiusKm.onChange} />
       <FormAmountRange
         form={form}
         minimumName="amountMinEur"

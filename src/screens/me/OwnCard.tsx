@@ -10,6 +10,7 @@ import { Logo } from '../../components/Logo';
 import { ProfileBadges } from '../../components/ProfileBadges';
 import { ProfilePhoto } from '../../components/ProfilePhoto';
 import { Tag } from '../../components/Tag';
+import { useCityName } from '../../components/useCityName';
 import { WrapRow } from '../../components/WrapRow';
 import { createThemedStyles, radii } from '../../theme';
 import { formatFunding, joinWithDots } from '../../utils/formatProfile';
@@ -24,10 +25,11 @@ export function OwnCard({ profile }: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  const cityName = useCityName(profile);
   const summary = joinWithDots([
     profile.startup ? t(`enums.stage.${profile.startup.stage}`) : t(`enums.kind.${profile.kind}`),
     formatFunding(t, profile),
-    profile.city,
+    cityName,
   ]);
   return (
     <View style={styles.card}>

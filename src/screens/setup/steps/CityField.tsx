@@ -12,6 +12,7 @@ import { useServices } from '../../../services/ServicesContext';
 import type { DraftCity } from '../../../store';
 import { createThemedStyles, radii, sizes, useColors } from '../../../theme';
 import { findNearestCity } from '../../../utils/cities';
+import { getCityName } from '../../../utils/cityNames';
 import { getCountryName } from '../../../utils/countries';
 import { type DeviceNotice, DeviceNoticeText } from '../form/DeviceNoticeText';
 import { CitySheet } from './CitySheet';
@@ -32,7 +33,7 @@ export function CityField({ city, onChange }: Props) {
   const [notice, setNotice] = useState<DeviceNotice>();
   const countryName = city?.countryCode && getCountryName(city.countryCode, language);
   const text = city
-    ? [city.name, countryName].filter(Boolean).join(', ')
+    ? [getCityName(city.name, city.countryCode, language), countryName].filter(Boolean).join(', ')
     : t('setup.city.placeholder');
 
   function selectCity(selectedCity: DraftCity | null) {

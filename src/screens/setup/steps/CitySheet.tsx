@@ -16,6 +16,7 @@ import {
   MIN_QUERY_LENGTH,
   searchCities,
 } from '../../../utils/cities';
+import { getCityName } from '../../../utils/cityNames';
 import { getCountryName } from '../../../utils/countries';
 
 type SearchProps = {
@@ -44,7 +45,12 @@ function CitySearch({ canRemove, onSelect }: SearchProps) {
 
   function describeResult({ city, landmarkName }: CitySearchResult): string {
     const country = getCountryName(city.countryCode, language);
-    return landmarkName ? t('setup.city.nearLandmark', { country, landmarkName }) : country;
+    return landmarkName
+      ? t('setup.city.nearLandmark', {
+          country,
+          landmarkName: getCityName(landmarkName, city.countryCode, language),
+        })
+      : country;
   }
 
   return (
@@ -65,7 +71,7 @@ function CitySearch({ canRemove, onSelect }: SearchProps) {
           <ListRow
             key={`${result.city.name} ${result.city.lat} ${result.city.lng}`}
             icon={MapPin}
-            label={result.city.name}
+            label={getCityName(result.city.name, result.city.countryCode, language)}
             description={describeResult(result)}
             onPress={() => onSelect(result.city)}
           />
