@@ -47,3 +47,9 @@ test('a ticket range of 0 to 0 is explained as no equity', () => {
   });
   expect(explainTerm('amount', buildSuggestion({ profile }))).toBe("They don't invest equity");
 });
+
+test("a startup's only industry is named without a count", () => {
+  const profile = buildOwnProfile({ industries: ['climate'] });
+  const [industryTerm] = explainScore(t, investor, buildSuggestion({ profile }));
+  expect(industryTerm.explanation).toBe('Climate');
+});

@@ -52,6 +52,9 @@ export function explainScore(
       return emptyText;
     }
     const names = formatList(t, labels);
+    if (totalCount === 1) {
+      return names;
+    }
     return t(`detail.fit.${side}.shared`, { names, sharedCount: labels.length, totalCount });
   }
 
