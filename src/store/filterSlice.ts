@@ -55,11 +55,12 @@ export const filterSlice = createSlice({
 
 export const selectFilter = (state: RootState) => state.filter.filter;
 
-export function selectActiveFilterCount({ filter: { filter } }: RootState): number {
+export function selectActiveFilterCount({ filter: { filter }, ownProfile }: RootState): number {
   return [
     filter.industries.length > 0,
     filter.stages.length > 0,
-    filter.radiusKm !== null,
+    // The server ignores the radius of a member without a city.
+    filter.radiusKm !== null && Boolean(ownProfile.profile?.city),
     filter.amountMinEur !== null || filter.amountMaxEur !== null,
     filter.cooperationModel !== null,
     filter.communityId !== null,

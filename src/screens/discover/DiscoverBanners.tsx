@@ -15,7 +15,11 @@ import {
 import { useIsShortScreen } from '../../theme';
 import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
 
-export function DiscoverBanners() {
+type Props = {
+  hasCards: boolean;
+};
+
+export function DiscoverBanners({ hasCards }: Props) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const showFailure = useFailureToast();
@@ -26,7 +30,7 @@ export function DiscoverBanners() {
   const hasRoomForAll = !useIsShortScreen();
   return (
     <>
-      {(hasRoomForAll || hasSeenLikeNotice) && <ConnectedOfflineBanner />}
+      {(hasRoomForAll || hasSeenLikeNotice) && <ConnectedOfflineBanner hasContent={hasCards} />}
       {isPaused && (hasRoomForAll || (hasSeenLikeNotice && isOnline)) && (
         <Banner
           icon={EyeOff}

@@ -5,8 +5,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createFakeBackend, refuse } from '../../../test/fakeBackend';
 import { buildMatch, buildOwnProfile, buildSuggestions } from '../../../test/fixtures';
 import { renderWithApp } from '../../../test/render';
-import { flushPromises } from '../../../test/testApp';
+import { flushPromises, setOnline } from '../../../test/testApp';
 import { ProfileHeading } from '../../components/ProfileHeading';
+import { emptyFilter } from '../../store';
 import { DiscoverScreen } from './DiscoverScreen';
 
 jest.mock('../../components/ProfileHeading', () => ({
@@ -121,4 +122,23 @@ test('"Resume" on the paused banner sets the profile live', async () => {
   await act(flushPromises);
 
   expect(backend.getRequests('PUT /profile')[0].body.status).toBe('live');
+});
+
+test('a radius does not count as a filter without a city', async () => {
+  const backend = createBackend();
+  backend.on('GET /profile', buildOwnProfile({ city: null, lat: null, lng: null }));
+  backend.on('GET /filters', { ...emptyFilter, radiusKm: 50, stages: ['seed'] });
+
+  await renderWithApp(<DiscoverScreen />, { backend });
+
+  expect(screen.getByRole('button', { name: 'Filters, 1 active' })).toBeOnTheScreen();
+});
+
+test('the offline state does not claim to show cached cards', async () => {
+  const app = await renderWithApp(<DiscoverScreen />);
+
+  await act(() => setOnline(app, false));
+
+  expect(screen.getByText("You're offline.")).toBeOnTheScreen();
+  expect(screen.queryByText(/Showing what was loaded last/)).toBeNull();
 });

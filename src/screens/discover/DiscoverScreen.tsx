@@ -89,7 +89,7 @@ export function DiscoverScreen() {
     <Screen style={styles.screen}>
       <DiscoverHeader onOpenFilters={openFilters} />
       <View style={styles.content}>
-        <DiscoverBanners />
+        <DiscoverBanners hasCards={topCard !== undefined} />
         {renderContent()}
       </View>
       {(topCard || canUndo || status === 'loading') && (

@@ -73,7 +73,7 @@ export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
         <CountBadge count={likeCount} />
       </ScreenHeader>
       <View style={styles.margins}>
-        <ConnectedOfflineBanner />
+        <ConnectedOfflineBanner hasContent={status === 'ready'} />
       </View>
       {status === 'ready' && (
         <FlashList

@@ -7,15 +7,17 @@ import { selectIsOnline, selectQueuedSwipeCount, useAppSelector } from '../../st
 type Props = {
   /** Replaces the default text, which counts the queued swipes. */
   message?: string;
+  /** False above an offline state, where the banner only counts the queued swipes. */
+  hasContent?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function ConnectedOfflineBanner({ message, style }: Props) {
+export function ConnectedOfflineBanner({ message, hasContent = true, style }: Props) {
   const { t } = useTranslation();
   const swipeCount = useAppSelector(state =>
     selectIsOnline(state) ? null : selectQueuedSwipeCount(state),
   );
-  if (swipeCount === null) {
+  if (swipeCount === null || (swipeCount === 0 && !hasContent)) {
     return null;
   }
   const defaultMessage =
