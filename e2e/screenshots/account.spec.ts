@@ -57,3 +57,16 @@ test('legal texts and credits', async ({ page, device, backend, t, capture }) =>
   await pressButton(page, t('me.credits.title'));
   await capture('credits');
 });
+
+test('wrong verification code', async ({ page, device, backend, t, capture }) => {
+  const member = await backend.createMember('Gridwise');
+  await openMe(device, member, t);
+  await pressButton(page, t('me.verifyEmail.action'));
+  await pressButton(page, t('me.verifyEmail.sendCode'));
+  const { code } = await backend.takeMail(member.email);
+  const wrongCode = code === '123456' ? '654321' : '123456';
+  await page.getByRole('textbox', { name: t('me.verifyEmail.code'), exact: true }).fill(wrongCode);
+  await pressButton(page, t('me.verifyEmail.submit'));
+  await expect(page.getByText(t('errors.invalid_code'))).toBeVisible();
+  await capture('verify-email-wrong-code');
+});

@@ -1,3 +1,4 @@
+import { createMatchedPair, openChat } from '../support/chat';
 import { createRankedMembers, expectTopCard, getTopCard } from '../support/deck';
 import { expect, test } from '../support/fixtures';
 
@@ -162,4 +163,38 @@ test('no inbound likes', async ({ page, device, backend, t, capture }) => {
   await page.getByRole('button', { name: t('likes.pass', { name: first.name }) }).click();
   await expect(page.getByText(t('likes.emptyTitle'))).toBeVisible();
   await capture('likes-empty');
+});
+
+test('inbound likes that do not load', async ({ page, device, backend, t, capture }) => {
+  const startup = await backend.createMember('Gridwise');
+  await device.failRequests('GET /likes');
+  const release = await device.holdRequests('GET /likes');
+  await openLikes({ page, device, t }, startup);
+  await capture('likes-loading');
+
+  await release();
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await capture('likes-error');
+
+  await device.goOffline();
+  await expect(page.getByText(t('common.offlineMessage')).filter({ visible: true })).toBeVisible();
+  await capture('likes-offline');
+});
+
+test('profile that does not load', async ({ page, device, backend, t, capture }) => {
+  const { startup, investor } = await createMatchedPair(backend);
+  await device.failRequests('GET /profiles/*');
+  const release = await device.holdRequests('GET /profiles/*');
+  await device.openApp(startup);
+  await openChat(page, investor.name);
+  await page.getByRole('button', { name: t('chat.openProfile', { name: investor.name }) }).click();
+  await capture('profile-loading');
+
+  await release();
+  await expect(page.getByText(t('common.loadFailedTitle'))).toBeVisible();
+  await capture('profile-error');
+
+  await device.goOffline();
+  await expect(page.getByText(t('common.offlineMessage')).filter({ visible: true })).toBeVisible();
+  await capture('profile-offline');
 });
