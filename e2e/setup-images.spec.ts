@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
+import { waitUntilStored } from './support/chat';
 import { expect } from './support/fixtures';
 import { createLogoFile, createPhotoFiles } from './support/images';
 import { test as base } from './support/ProfileForm';
@@ -90,4 +91,19 @@ test('Finish asks again for a logo that the server no longer has', async ({
   await expect(page.getByText('We no longer have this image. Add it again.')).toBeVisible();
   await form.uploadLogo(logo);
   await form.finish();
+});
+
+test('a resumed draft asks at once for a logo that neither side has', async ({
+  page,
+  device,
+  backend,
+  form,
+}) => {
+  await form.uploadLogo(await createLogoFile('Gridwise'));
+  await waitUntilStored(page, '/media/');
+  await backend.queryDatabase('DELETE FROM media');
+  await device.restartApp();
+
+  await expect(page.getByText(/Choose it again/)).toBeVisible();
+  await expect(form.getButton('Add logo')).toBeVisible();
 });

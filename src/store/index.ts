@@ -82,6 +82,7 @@ export {
   type UnsentMessage,
 } from './outboxSlice';
 export {
+  checkImageRemoved,
   deleteImage,
   loadOwnProfile,
   saveProfile,

@@ -1,5 +1,5 @@
 import { createSlice, isAnyOf } from '@reduxjs/toolkit';
-import { ApiError } from '../api/failure';
+import { ApiError, toApiFailure } from '../api/failure';
 import type { OwnProfile, ProfileInput } from '../api/generated/schema';
 import type { LocalImage } from '../services/types';
 import { sessionStarted } from './events';
@@ -73,6 +73,20 @@ export const uploadImage = createApiThunk(
     { image, onProgress }: { image: LocalImage; onProgress?(fraction: number): void },
     { extra: { api, services }, signal },
   ) => api.media.uploadMedia(await services.images.createUploadBody(image), { signal, onProgress }),
+);
+
+/** Reports whether the server has answered 404 for `mediaId`. Any other failure counts as no. */
+export const checkImageRemoved = createApiThunk(
+  'ownProfile/checkImageRemoved',
+  async (mediaId: string, { extra: { api } }) => {
+    try {
+      await api.media.getThumbnail(mediaId);
+      return false;
+    } catch (error) {
+      const failure = toApiFailure(error);
+      return failure.kind === 'refused' && failure.status === 404;
+    }
+  },
 );
 
 export const deleteImage = createApiThunk(

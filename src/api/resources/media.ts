@@ -22,6 +22,13 @@ export function createMediaResource(client: Client) {
         onUploadProgress: ({ progress = 0 }) => onProgress?.(Math.min(progress, 1)),
       }),
 
+    getThumbnail: (mediaId: string) =>
+      client<ArrayBuffer>({
+        url: `/media/${mediaId}`,
+        params: { size: 'thumbnail' },
+        responseType: 'arraybuffer',
+      }),
+
     deleteMedia: (mediaId: string) => client({ method: 'DELETE', url: `/media/${mediaId}` }),
   };
 }

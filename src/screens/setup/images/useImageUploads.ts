@@ -1,11 +1,12 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { limits } from '../../../api/generated/limits';
 import { useServices } from '../../../services/ServicesContext';
 import type { ImageSource, LocalImage } from '../../../services/types';
 import {
+  checkImageRemoved,
   deleteImage,
   type DraftImage,
   isRefusal,
@@ -135,6 +136,25 @@ export function useImageUploads(form: UseFormReturn<ProfileFormValues>) {
       removeImage(name, image);
     }
   }
+
+  // The server removes an upload that no profile references, so a resumed draft can outlive one.
+  const restoreRemovedUploads = useEffectEvent(async () => {
+    for (const name of ['logo', 'photos'] as const) {
+      for (const image of getImages(form, name)) {
+        if (image.mediaId !== null && (await dispatch(checkImageRemoved(image.mediaId)).unwrap())) {
+          const localOnlyImage = { ...image, url: null, mediaId: null };
+          updateImages(form, name, images =>
+            images.map(other => (other.key === image.key ? localOnlyImage : other)),
+          );
+          await retryUpload(name, localOnlyImage);
+        }
+      }
+    }
+  });
+
+  useEffect(() => {
+    void restoreRemovedUploads();
+  }, []);
 
   const isUploading = Object.values(progressByKey).some(fraction => fraction !== undefined);
   return {
