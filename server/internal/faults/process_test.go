@@ -70,9 +70,7 @@ func TestTerminationDrainsRequestsAndClosesSockets(t *testing.T) {
 	require.NoError(t, err)
 	status := make(chan int, 1)
 	go func() { status <- tryLike(server, like{d.startup, d.investor}) }()
-	apitest.WaitUntil(t, "the request waits for the lock", func() bool {
-		return d.CountRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") > 0
-	})
+	d.WaitForLockWaiters(1)
 
 	exit := make(chan error, 1)
 	go func() { exit <- server.process.Stop(syscall.SIGTERM) }()

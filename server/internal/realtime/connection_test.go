@@ -60,8 +60,9 @@ func TestMalformedFrameIsRejectedAndSocketStaysOpen(t *testing.T) {
 		`not JSON`:                    "",
 		`{"type":"typing","data":{}}`: "",
 		`{"type":"message.send"}`:     "",
-		`{"type":"message.read","data":{"sequenceNumber":"1"}}`:    "",
-		`{"type":"message.send","data":{"text":1,"clientId":"a"}}`: "a",
+		`{"type":"message.read","data":{"sequenceNumber":"1"}}`:                                                 "",
+		`{"type":"message.send","data":{"text":1,"clientId":"a"}}`:                                              "a",
+		`{"type":"message.send","data":{"matchId":"` + c.matchID + "\",\"text\":\"\xff\"" + `,"clientId":"b"}}`: "b",
 	} {
 		require.NoError(t, c.startupSocket.Conn.WriteMessage(websocket.TextMessage, []byte(frame)))
 

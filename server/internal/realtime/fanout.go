@@ -17,7 +17,7 @@ import (
 const (
 	pendingQueueLength = 10_000
 	batchMaxLength     = 200
-	// A process publishes at least this often, so that its silence means a crash.
+	// A process publishes at least this often, so that missing batches mean a crash.
 	heartbeatInterval = time.Second
 	redisTimeout      = 5 * time.Second
 )

@@ -2,7 +2,9 @@ package realtime
 
 import (
 	"encoding/json"
+	"errors"
 	"fmt"
+	"unicode/utf8"
 
 	"roundmate/server/internal/domain"
 )
@@ -34,7 +36,11 @@ func parseClientFrame(content []byte) (clientFrame, error) {
 	switch envelope.Type {
 	case frameMessageSend:
 		frame := clientFrame{send: &domain.MessageSend{}}
-		return frame, json.Unmarshal(envelope.Data, frame.send)
+		err := json.Unmarshal(envelope.Data, frame.send)
+		if !utf8.Valid(content) {
+			err = errors.New("frame is not valid UTF-8") // Unmarshal substitutes U+FFFD without an error.
+		}
+		return frame, err
 	case frameMessageRead:
 		frame := clientFrame{read: &domain.MessageRead{}}
 		return frame, json.Unmarshal(envelope.Data, frame.read)

@@ -82,7 +82,7 @@ func (s *socket) serve(conn *websocket.Conn, handleFrame func(content []byte)) {
 	<-readerDone
 }
 
-// readFrames returns when conn fails or closes, or when the client is silent for idleTimeout.
+// readFrames returns when conn fails or closes, or when the client sends nothing for idleTimeout.
 func (s *socket) readFrames(conn *websocket.Conn, handleFrame func(content []byte)) {
 	extendDeadline := func() error { return conn.SetReadDeadline(time.Now().Add(idleTimeout)) }
 	conn.SetPongHandler(func(string) error { return extendDeadline() })

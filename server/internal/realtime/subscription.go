@@ -13,7 +13,7 @@ import (
 
 const (
 	resubscribeDelay = 500 * time.Millisecond
-	// A process that is silent for this long may have crashed between a commit and its events.
+	// A process that sends no batch for this long may have crashed between a commit and its events.
 	processTimeout = 10 * time.Second
 )
 
@@ -50,7 +50,7 @@ func (f *Fanout) runSubscription(ctx context.Context, onSubscribed func()) error
 	defer closeSubscription()
 	defer context.AfterFunc(ctx, closeSubscription)()
 
-	lastHeardAt := map[uuid.UUID]time.Time{}
+	lastReceivedAt := map[uuid.UUID]time.Time{}
 	for {
 		received, err := subscription.ReceiveTimeout(ctx, processTimeout)
 		if err != nil {
@@ -65,31 +65,31 @@ func (f *Fanout) runSubscription(ctx context.Context, onSubscribed func()) error
 				return fmt.Errorf("decode batch: %w", err)
 			}
 			if incoming.ProcessID == f.processID {
-				f.forgetSilentProcesses(ctx, lastHeardAt)
+				f.expireProcesses(ctx, lastReceivedAt)
 			} else {
-				f.deliverBatch(ctx, incoming, lastHeardAt)
+				f.deliverBatch(ctx, incoming, lastReceivedAt)
 			}
 		}
 	}
 }
 
-func (f *Fanout) deliverBatch(ctx context.Context, incoming batch, lastHeardAt map[uuid.UUID]time.Time) {
+func (f *Fanout) deliverBatch(ctx context.Context, incoming batch, lastReceivedAt map[uuid.UUID]time.Time) {
 	if incoming.HasGap {
 		f.resynchronizeSockets(ctx, "another process failed to publish events")
 	}
 	for _, event := range incoming.Deliveries {
 		f.hub.deliver(event)
 	}
-	lastHeardAt[incoming.ProcessID] = time.Now()
+	lastReceivedAt[incoming.ProcessID] = time.Now()
 	if incoming.IsLast {
-		delete(lastHeardAt, incoming.ProcessID)
+		delete(lastReceivedAt, incoming.ProcessID)
 	}
 }
 
-func (f *Fanout) forgetSilentProcesses(ctx context.Context, lastHeardAt map[uuid.UUID]time.Time) {
-	processCount := len(lastHeardAt)
-	maps.DeleteFunc(lastHeardAt, func(_ uuid.UUID, heardAt time.Time) bool { return time.Since(heardAt) > processTimeout })
-	if len(lastHeardAt) < processCount {
+func (f *Fanout) expireProcesses(ctx context.Context, lastReceivedAt map[uuid.UUID]time.Time) {
+	processCount := len(lastReceivedAt)
+	maps.DeleteFunc(lastReceivedAt, func(_ uuid.UUID, receivedAt time.Time) bool { return time.Since(receivedAt) > processTimeout })
+	if len(lastReceivedAt) < processCount {
 		f.resynchronizeSockets(ctx, "another process stopped sending heartbeats")
 	}
 }
