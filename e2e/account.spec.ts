@@ -1,7 +1,8 @@
 import { readdir } from 'node:fs/promises';
-import { getTopCard } from './support/deck';
+import { pressButton } from './support/controls';
+import { getTopCard, listSuggestedNames } from './support/deck';
 import { expect, test } from './support/fixtures';
-import { listSuggestedNames, openMe, pressButton } from './support/me';
+import { openMe } from './support/me';
 
 async function listFileNames(directory) {
   const entries = await readdir(directory, { recursive: true, withFileTypes: true });

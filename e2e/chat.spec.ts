@@ -1,15 +1,13 @@
 import {
-  createMatchedPair,
   getBubble,
   getComposer,
   getMatchButton,
   getMatchesTab,
-  insertMessages,
   openChat,
   sendMessage,
-  waitUntilStored,
 } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { createMatchedPair, insertMessages } from './support/matchData';
 
 test('a message reaches the partner within 2 s, with an unread badge', async ({
   page,
@@ -49,7 +47,7 @@ test('a message written offline survives a restart and arrives once', async ({
   await device.goOffline();
   await sendMessage(page, 'From the tunnel');
   await expect(page.getByText('sending')).toBeVisible();
-  await waitUntilStored(page, 'From the tunnel');
+  await device.waitUntilStored('From the tunnel');
 
   await device.restartApp();
   await openChat(page, investor.name);

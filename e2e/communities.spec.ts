@@ -1,6 +1,7 @@
+import { pressButton } from './support/controls';
 import { getTopCard } from './support/deck';
 import { expect, test } from './support/fixtures';
-import { exhaustJoinAttempts, openMe, pressButton, submitJoinCode } from './support/me';
+import { exhaustJoinAttempts, openMe, submitJoinCode } from './support/me';
 
 test.beforeEach(({ backend }) => backend.createCommunity('Alpha Batch', 'ALPHA1'));
 

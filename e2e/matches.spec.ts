@@ -1,13 +1,7 @@
-import {
-  createMatchedPair,
-  getComposer,
-  getMatchButton,
-  getMatchesTab,
-  insertMatches,
-  openChat,
-} from './support/chat';
+import { getComposer, getMatchButton, getMatchesTab, openChat } from './support/chat';
 import { createRankedMembers, expectTopCard, getTopCard } from './support/deck';
 import { expect, test } from './support/fixtures';
+import { createMatchedPair, insertMatches } from './support/matchData';
 
 test('a mutual like shows the sheet, pushes to both and lists the match for both', async ({
   page,

@@ -1,5 +1,7 @@
+import { pressButton } from './support/controls';
+import { listSuggestedNames } from './support/deck';
 import { expect, test } from './support/fixtures';
-import { listSuggestedNames, openMe, pressButton } from './support/me';
+import { openMe } from './support/me';
 
 test('pausing hides the profile from suggestions until it is resumed', async ({
   page,

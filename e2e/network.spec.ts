@@ -1,13 +1,7 @@
-import {
-  createMatchedPair,
-  getBubble,
-  getMatchButton,
-  getMatchesTab,
-  openChat,
-  waitUntilStored,
-} from './support/chat';
+import { getBubble, getMatchButton, getMatchesTab, openChat } from './support/chat';
 import { createRankedMembers, expectTopCard, getTopCard, listSwipes } from './support/deck';
 import { expect, test } from './support/fixtures';
+import { createMatchedPair } from './support/matchData';
 
 const WAITING_TITLE = 'Poor connection – waiting…';
 
@@ -48,7 +42,7 @@ test('a match made by a queued like is announced on reconnect', async ({
   await expectTopCard(page, first);
   await device.goOffline();
   await device.dragCard(getTopCard(page), 'right');
-  await waitUntilStored(page, 'profileId');
+  await device.waitUntilStored('profileId');
   await device.restartApp();
   await expect(page.getByText('1 swipe will be sent later.')).toBeVisible();
 
@@ -67,8 +61,8 @@ test('cards, matches and recent messages open after an offline cold start', asyn
   await investor.sendMessage(match.id, 'Earlier message');
   await investor.sendMessage(match.id, 'Latest message');
   await device.openApp(startup);
-  await waitUntilStored(page, candidate.name);
-  await waitUntilStored(page, 'Earlier message');
+  await device.waitUntilStored(candidate.name);
+  await device.waitUntilStored('Earlier message');
 
   await device.goOffline();
   await device.restartApp();

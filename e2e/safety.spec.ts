@@ -1,6 +1,6 @@
-import { createRankedMembers, expectTopCard, getTopCard } from './support/deck';
+import { pressButton } from './support/controls';
+import { createRankedMembers, expectTopCard, getTopCard, listSuggestedNames } from './support/deck';
 import { expect, test } from './support/fixtures';
-import { listSuggestedNames, pressButton } from './support/me';
 
 test('a report from Profile detail is stored and hides the profile', async ({
   page,

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
-import { waitUntilStored } from './support/chat';
 import { expect } from './support/fixtures';
 import { createLogoFile, createPhotoFiles } from './support/images';
 import { test as base } from './support/ProfileForm';
@@ -100,7 +99,7 @@ test('a resumed draft asks at once for a logo that neither side has', async ({
   form,
 }) => {
   await form.uploadLogo(await createLogoFile('Gridwise'));
-  await waitUntilStored(page, '/media/');
+  await device.waitUntilStored('/media/');
   await backend.queryDatabase('DELETE FROM media');
   await device.restartApp();
 

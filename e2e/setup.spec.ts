@@ -146,7 +146,6 @@ test('Next scrolls to a missing choice', async ({ page, device, backend, form })
 });
 
 test('setup resumes on its step after a restart, with everything typed', async ({
-  page,
   device,
   backend,
   form,
@@ -155,7 +154,7 @@ test('setup resumes on its step after a restart, with everything typed', async (
   await device.openApp(account);
   await form.advanceToImages();
   await form.uploadLogo(await createLogoFile('Gridwise'));
-  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('/media/');
+  await device.waitUntilStored('/media/');
 
   await device.restartApp();
 

@@ -19,7 +19,7 @@ type Handler = (request: FakeRequest) => unknown;
 type Responder = Handler | object | null;
 
 /** Answers with an error status. */
-export function refuse(
+export function refuseRequest(
   status: number,
   code: ErrorCode,
   details: { fields?: Record<string, FieldErrorCode>; retryAfterSeconds?: number } = {},
@@ -33,32 +33,34 @@ export function refuse(
 }
 
 /** Fails without a response. */
-export function failWith(kind: 'timeout' | 'offline'): Handler {
+export function failRequest(kind: 'timeout' | 'offline'): Handler {
   return ({ config }) => {
     const code = kind === 'timeout' ? AxiosError.ETIMEDOUT : AxiosError.ERR_NETWORK;
     throw new AxiosError(kind, code, config);
   };
 }
 
-/** Never answers. */
-export const hang: Handler = () => new Promise(() => {});
+export const neverRespond: Handler = () => new Promise(() => {});
 
-function respond(responder: Responder, request: FakeRequest): unknown {
+function createResponseBody(responder: Responder, request: FakeRequest): unknown {
   return typeof responder === 'function' ? responder(request) : responder;
 }
 
 /** Answers after `delayMs`. */
-export function delay(delayMs: number, responder: Responder): Handler {
+export function delayResponse(delayMs: number, responder: Responder): Handler {
   return async request => {
     await new Promise<void>(resolve => setTimeout(resolve, delayMs));
-    return respond(responder, request);
+    return createResponseBody(responder, request);
   };
 }
 
 /** Uses one responder for each request, and the last one from then on. */
-export function inSequence(...responders: Responder[]): Handler {
+export function respondInSequence(...responders: Responder[]): Handler {
   return request =>
-    respond((responders.length > 1 ? responders.shift() : responders[0]) ?? null, request);
+    createResponseBody(
+      (responders.length > 1 ? responders.shift() : responders[0]) ?? null,
+      request,
+    );
 }
 
 function matchesRoute(pattern: string, route: string): boolean {
@@ -106,9 +108,9 @@ export function createFakeBackend() {
       config,
     };
     requests.push(request);
-    const fallback = config.method === 'get' ? refuse(404, 'not_found') : null;
+    const fallback = config.method === 'get' ? refuseRequest(404, 'not_found') : null;
     const route = routes.find(([pattern]) => matchesRoute(pattern, request.route));
-    const body = await respond(route ? route[1] : fallback, request);
+    const body = await createResponseBody(route ? route[1] : fallback, request);
     return { status: 200, statusText: '', data: JSON.stringify(body), headers: {}, config };
   };
 

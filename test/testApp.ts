@@ -1,4 +1,5 @@
 import axios from 'axios';
+import type { ServerFrame } from '../src/api/generated/schema';
 import type { Services } from '../src/services/types';
 import { createAppStore } from '../src/store';
 import { createFakeBackend, type FakeBackend } from './fakeBackend';
@@ -60,6 +61,10 @@ export async function advanceTime(durationMs: number): Promise<void> {
 export async function setOnline({ services }: TestApp, isOnline: boolean): Promise<void> {
   services.connectivity.setOnline(isOnline);
   await flushPromises();
+}
+
+export function sendServerFrame({ services }: TestApp, type: ServerFrame['type'], data: object) {
+  services.socketServer.sendFrame({ type, data } as ServerFrame);
 }
 
 /** Kills `app` once it has persisted its state, and starts another from it. Needs fake timers. */

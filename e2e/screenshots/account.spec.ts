@@ -1,5 +1,6 @@
+import { pressButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { openMe, pressButton } from '../support/me';
+import { openMe } from '../support/me';
 
 for (const [name, email] of [
   ['verify-email', 'lena@gridwise.example'],

@@ -1,13 +1,6 @@
-import {
-  backdateMatch,
-  createMatchedPair,
-  getBubble,
-  getComposer,
-  insertMessages,
-  openChat,
-  sendMessage,
-} from '../support/chat';
+import { getBubble, getComposer, openChat, sendMessage } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { backdateMatch, createMatchedPair, insertMessages } from '../support/matchData';
 
 test('conversation, offline and deleted', async ({ page, device, backend, t, capture }) => {
   const { startup, investor, match } = await createMatchedPair(backend);

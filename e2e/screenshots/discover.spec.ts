@@ -1,6 +1,7 @@
-import { createMatchedPair, openChat } from '../support/chat';
+import { openChat } from '../support/chat';
 import { createRankedMembers, expectTopCard, getTopCard } from '../support/deck';
 import { expect, test } from '../support/fixtures';
+import { createMatchedPair } from '../support/matchData';
 
 const LONGEST_PROFILE = {
   name: 'Mitteldeutsche Beteiligungsgesellschaft für Zukunftstechnik',

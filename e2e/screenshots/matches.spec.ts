@@ -1,17 +1,18 @@
-import { backdateMatch, createMatchedPair, getMatchButton, getMatchesTab } from '../support/chat';
+import { getMatchButton, getMatchesTab } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { backdateMatch, createMatchedPair } from '../support/matchData';
 
 const LONGEST_NAME = 'Norddeutsche Beteiligungsgesellschaft für Klimatechnologie I';
 
 /** Three new matches, five conversations of different ages, and one inbound like. */
 async function createMemberWithMatches(backend) {
   const startup = await backend.createMember('Gridwise');
-  const matchWith = async name => {
+  const createPartner = async name => {
     const partner = await backend.createMember(name, { photoCount: 0 });
     return { partner, matchId: (await backend.createMatch(startup, partner)).id };
   };
-  const converse = async (name, age, messages) => {
-    const { partner, matchId } = await matchWith(name);
+  const createConversation = async (name, age, messages) => {
+    const { partner, matchId } = await createPartner(name);
     for (const [isOwn, text] of messages) {
       await (isOwn ? startup : partner).sendMessage(matchId, text);
     }
@@ -19,20 +20,22 @@ async function createMemberWithMatches(backend) {
     return partner;
   };
 
-  await converse('Alpenglow Ventures', '2 minutes', [
+  await createConversation('Alpenglow Ventures', '2 minutes', [
     [false, 'Hi! We liked your forecasting approach.'],
     [false, 'Thursday at 10 works. Shall I send an invite?'],
   ]);
-  await converse('Voltaris Energy', '20 minutes', [
+  await createConversation('Voltaris Energy', '20 minutes', [
     [false, 'We could run a pilot at two of our sites.'],
   ]);
-  await converse('Northbound Capital', '1 day', [[true, 'Happy to walk you through it.']]);
-  const deleted = await converse('Quartz Angels', '9 days', [[true, 'Sounds good.']]);
+  await createConversation('Northbound Capital', '1 day', [
+    [true, 'Happy to walk you through it.'],
+  ]);
+  const deleted = await createConversation('Quartz Angels', '9 days', [[true, 'Sounds good.']]);
   await deleted.request('DELETE', '/account');
-  const { matchId } = await matchWith('Terra Seed');
+  const { matchId } = await createPartner('Terra Seed');
   await startup.request('POST', `/matches/${matchId}/seen`);
-  await matchWith('Stahlwerk Rhein');
-  await matchWith('Harbour Logistics Group');
+  await createPartner('Stahlwerk Rhein');
+  await createPartner('Harbour Logistics Group');
   await (await backend.createMember('Quartz Angels', { photoCount: 0 })).swipeOn(startup, 'like');
   return startup;
 }

@@ -1,6 +1,6 @@
+import { pressButton } from '../support/controls';
 import { getTopCard } from '../support/deck';
 import { test } from '../support/fixtures';
-import { pressButton } from '../support/me';
 
 test('reporting and blocking', async ({ page, device, backend, t, capture }) => {
   await backend.createMember('Harbour Logistics Group');

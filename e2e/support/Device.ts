@@ -1,4 +1,4 @@
-import type { Locator, Page, Request, Route } from '@playwright/test';
+import { expect, type Locator, type Page, type Request, type Route } from '@playwright/test';
 import { setTimeout } from 'node:timers/promises';
 import {
   API_PATH,
@@ -42,6 +42,11 @@ export class Device {
       await this.writeStorage(SESSION_STORAGE_KEY, JSON.stringify(await member.createSession()));
     }
     await this.page.goto(`${this.previewUrl}/?framed`);
+  }
+
+  /** Waits until the app has written `text` to its storage, so that it survives a restart. */
+  async waitUntilStored(text: string): Promise<void> {
+    await expect.poll(() => this.page.evaluate(() => JSON.stringify(localStorage))).toContain(text);
   }
 
   /** A cold start: only the stored state survives. */

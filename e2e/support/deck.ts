@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
-import type { SwipeDecision } from '../../src/api/generated/schema';
+import type { SuggestionPage, SwipeDecision } from '../../src/api/generated/schema';
 import type { Backend } from './Backend';
 import type { Member } from './Member';
 
@@ -29,4 +29,9 @@ export async function createRankedMembers(backend: Backend) {
   const first = await backend.createMember('Alpenglow Ventures');
   const second = await backend.createMember('Quartz Angels', { industries: ['fintech'] });
   return { startup, first, second };
+}
+
+export async function listSuggestedNames(member: Member): Promise<string[]> {
+  const { suggestions } = await member.request<SuggestionPage>('GET', '/discover');
+  return suggestions.map(({ profile }) => profile.name);
 }

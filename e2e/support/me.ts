@@ -1,18 +1,12 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import type { SuggestionPage } from '../../src/api/generated/schema';
+import { pressButton } from './controls';
 import type { Device } from './Device';
 import type { Member } from './Member';
 
 export async function openMe(device: Device, member: Member, t: TFunction): Promise<void> {
   await device.openApp(member);
   await device.page.getByRole('tab', { name: t('tabs.Me'), exact: true }).click();
-}
-
-/** Presses the button `name`, in the open dialog or sheet if there is one. */
-export async function pressButton(page: Page, name: string): Promise<void> {
-  // A modal is the last element of the document.
-  await page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export async function submitJoinCode(page: Page, code: string, t: TFunction): Promise<void> {
@@ -23,9 +17,4 @@ export async function submitJoinCode(page: Page, code: string, t: TFunction): Pr
 /** Makes the five wrong attempts after which the server blocks joining. */
 export async function exhaustJoinAttempts(member: Member): Promise<void> {
   await Promise.allSettled(Array.from({ length: 5 }, () => member.joinCommunity('WRONG1')));
-}
-
-export async function listSuggestedNames(member: Member): Promise<string[]> {
-  const { suggestions } = await member.request<SuggestionPage>('GET', '/discover');
-  return suggestions.map(({ profile }) => profile.name);
 }

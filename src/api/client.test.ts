@@ -1,11 +1,11 @@
 import axios from 'axios';
 import {
   createFakeBackend,
-  delay,
-  failWith,
-  hang,
-  inSequence,
-  refuse,
+  delayResponse,
+  failRequest,
+  neverRespond,
+  refuseRequest,
+  respondInSequence,
 } from '../../test/fakeBackend';
 import { createFakeTokenStore } from '../../test/fakeServices';
 import { buildAccount, buildSession } from '../../test/fixtures';
@@ -35,7 +35,7 @@ describe('failures', () => {
   test('a refusal has the code, the field errors and Retry-After', async () => {
     const { api, backend } = await setUpApi();
     const details = { fields: { code: 'invalid' }, retryAfterSeconds: 540 };
-    backend.on('POST /communities/join', refuse(429, 'join_blocked', details));
+    backend.on('POST /communities/join', refuseRequest(429, 'join_blocked', details));
 
     const failure = await api.communities.joinCommunity({ code: 'X' }).catch(toApiFailure);
 
@@ -44,7 +44,7 @@ describe('failures', () => {
 
   test('an answer without a known code counts as an unavailable server', async () => {
     const { api, backend } = await setUpApi();
-    backend.on('GET /account', refuse(404, undefined));
+    backend.on('GET /account', refuseRequest(404, undefined));
 
     expect(await api.account.getAccount().catch(toApiFailure)).toMatchObject({
       code: 'unavailable',
@@ -53,7 +53,7 @@ describe('failures', () => {
 
   test.each(['timeout', 'offline'])('a missing response is classified as %s', async kind => {
     const { api, backend } = await setUpApi();
-    backend.on('GET /account', failWith(kind));
+    backend.on('GET /account', failRequest(kind));
 
     expect(await api.account.getAccount().catch(toApiFailure)).toEqual({ kind });
   });
@@ -70,7 +70,7 @@ describe('failures', () => {
 describe('token refresh', () => {
   test('a second 401 is returned instead of refreshing again', async () => {
     const { api, backend } = await setUpApi();
-    backend.on('GET /account', refuse(401, 'unauthorized'));
+    backend.on('GET /account', refuseRequest(401, 'unauthorized'));
 
     const failure = await api.account.getAccount().catch(toApiFailure);
 
@@ -80,8 +80,11 @@ describe('token refresh', () => {
 
   test('a late 401 for a replaced token is retried without another refresh', async () => {
     const { api, backend } = await setUpApi();
-    const expired = refuse(401, 'unauthorized');
-    backend.on('GET /account', inSequence(expired, delay(500, expired), buildAccount()));
+    const expired = refuseRequest(401, 'unauthorized');
+    backend.on(
+      'GET /account',
+      respondInSequence(expired, delayResponse(500, expired), buildAccount()),
+    );
 
     const accounts = Promise.all([api.account.getAccount(), api.account.getAccount()]);
     await advanceTime(500);
@@ -94,7 +97,7 @@ describe('token refresh', () => {
 describe('waiting dialog', () => {
   async function startSlowCall() {
     const setup = await setUpApi();
-    setup.backend.on('GET /matches', hang);
+    setup.backend.on('GET /matches', neverRespond);
     return { ...setup, result: setup.api.matches.listMatches({}, BLOCKING).catch(toApiFailure) };
   }
 
@@ -113,7 +116,7 @@ describe('waiting dialog', () => {
 
   test('a background call never opens it', async () => {
     const { api, backend, phases } = await setUpApi();
-    backend.on('GET /matches', hang);
+    backend.on('GET /matches', neverRespond);
 
     void api.matches.listMatches({});
     await advanceTime(19_000);
@@ -123,7 +126,10 @@ describe('waiting dialog', () => {
 
   test('it stays open until the last slow call ends', async () => {
     const { api, backend, phases } = await setUpApi();
-    backend.on('GET /matches', inSequence(delay(3_000, {}), delay(5_000, {})));
+    backend.on(
+      'GET /matches',
+      respondInSequence(delayResponse(3_000, {}), delayResponse(5_000, {})),
+    );
 
     void api.matches.listMatches({}, BLOCKING);
     void api.matches.listMatches({}, BLOCKING);
@@ -136,8 +142,14 @@ describe('waiting dialog', () => {
 
   test('the time of a token refresh counts as waiting', async () => {
     const { api, backend, phases } = await setUpApi();
-    backend.on('GET /matches', inSequence(delay(1_500, refuse(401, 'unauthorized')), {}));
-    backend.on('POST /auth/refresh', delay(1_500, buildSession({ accessToken: 'access-2' })));
+    backend.on(
+      'GET /matches',
+      respondInSequence(delayResponse(1_500, refuseRequest(401, 'unauthorized')), {}),
+    );
+    backend.on(
+      'POST /auth/refresh',
+      delayResponse(1_500, buildSession({ accessToken: 'access-2' })),
+    );
 
     void api.matches.listMatches({}, BLOCKING);
     await advanceTime(3_000);

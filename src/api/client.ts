@@ -1,14 +1,10 @@
 import axios, {
-  isAxiosError,
   type AxiosAdapter,
   type AxiosPromise,
   type AxiosRequestConfig,
   type InternalAxiosRequestConfig,
 } from 'axios';
-import { createAbortGroup } from './abortGroup';
 import { ApiError, toApiFailure } from './failure';
-import type { SessionManager } from './sessionManager';
-import type { WaitingMonitor } from './waitingMonitor';
 
 declare module 'axios' {
   interface AxiosRequestConfig {
@@ -18,7 +14,6 @@ declare module 'axios' {
 }
 
 const BACKGROUND_TIMEOUT_MS = 20_000;
-const BLOCKING_TIMEOUT_MS = 60_000;
 
 export type CallOptions = Pick<AxiosRequestConfig, 'isBlocking' | 'signal'>;
 
@@ -26,7 +21,7 @@ export type CallOptions = Pick<AxiosRequestConfig, 'isBlocking' | 'signal'>;
 export type Client = <Body = void>(config: AxiosRequestConfig) => Promise<Body>;
 
 /** Surrounds the whole exchange of a request, so it can abort it or send it again. */
-type Interceptor = (config: InternalAxiosRequestConfig, send: AxiosAdapter) => AxiosPromise;
+export type Interceptor = (config: InternalAxiosRequestConfig, send: AxiosAdapter) => AxiosPromise;
 
 /** Creates a client whose requests pass through `interceptors`, outermost first. */
 export function createClient(baseURL: string, interceptors: Interceptor[]): Client {
@@ -52,67 +47,4 @@ export function createClient(baseURL: string, interceptors: Interceptor[]): Clie
       throw new ApiError(toApiFailure(error));
     }
   };
-}
-
-export function createWaitingInterceptor(monitor: WaitingMonitor): Interceptor {
-  return (config, send) =>
-    config.isBlocking
-      ? monitor.track(
-          signal => send({ ...config, signal, timeout: BLOCKING_TIMEOUT_MS }),
-          config.signal,
-        )
-      : send(config);
-}
-
-/** Fails calls at once while the device is known to be offline, including those in flight. */
-export function createConnectivityGuard() {
-  const calls = createAbortGroup();
-  let isOnline = true;
-
-  const interceptor: Interceptor = (config, send) =>
-    isOnline
-      ? calls.run(signal => send({ ...config, signal }), config.signal)
-      : Promise.reject(new ApiError({ kind: 'offline' }));
-
-  function setOnline(value: boolean) {
-    isOnline = value;
-    if (!isOnline) {
-      calls.abortAll(new ApiError({ kind: 'offline' }));
-    }
-  }
-
-  return { interceptor, setOnline };
-}
-
-/** Adds the access token. After a 401 it refreshes the tokens and repeats the request once. */
-export function createAuthorizationInterceptor(session: SessionManager): Interceptor {
-  function requireAccessToken() {
-    const accessToken = session.getAccessToken();
-    if (accessToken === null) {
-      throw new ApiError({ kind: 'cancelled' });
-    }
-    return accessToken;
-  }
-
-  return (config, send) =>
-    session.runInSession(async signal => {
-      const sendWithToken = (accessToken: string) => {
-        const headers = config.headers.concat({ Authorization: `Bearer ${accessToken}` });
-        return send({ ...config, headers, signal });
-      };
-
-      const accessToken = requireAccessToken();
-      try {
-        return await sendWithToken(accessToken);
-      } catch (error) {
-        if (!isAxiosError(error) || error.response?.status !== 401) {
-          throw error;
-        }
-        await session.refreshTokens(accessToken);
-        if (signal.aborted) {
-          throw error;
-        }
-        return sendWithToken(requireAccessToken());
-      }
-    }, config.signal);
 }

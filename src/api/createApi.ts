@@ -1,10 +1,10 @@
 import type { TokenStore } from '../services/types';
+import { createClient } from './client';
 import {
   createAuthorizationInterceptor,
-  createClient,
   createConnectivityGuard,
   createWaitingInterceptor,
-} from './client';
+} from './interceptors';
 import { createAccountResource } from './resources/account';
 import { createAuthResource } from './resources/auth';
 import { createCommunitiesResource } from './resources/communities';

@@ -1,5 +1,10 @@
 import { AppState } from 'react-native';
-import { createFakeBackend, delay, inSequence, refuse } from '../../test/fakeBackend';
+import {
+  createFakeBackend,
+  delayResponse,
+  refuseRequest,
+  respondInSequence,
+} from '../../test/fakeBackend';
 import { buildAccount, buildOwnProfile } from '../../test/fixtures';
 import { advanceTime, createTestApp, restartApp, setOnline } from '../../test/testApp';
 import {
@@ -41,7 +46,7 @@ describe('language', () => {
 
   test('a choice that failed to save is sent again on return to the foreground', async () => {
     const { store, backend } = await createTestApp();
-    backend.on('PATCH /account', refuse(503, 'unavailable'));
+    backend.on('PATCH /account', refuseRequest(503, 'unavailable'));
     store.dispatch(languagePreferenceChanged('de'));
 
     await changeAppState('background');
@@ -78,7 +83,7 @@ describe('push', () => {
   });
 
   test.each([
-    ['during setup', 'GET /profile', refuse(404, 'not_found')],
+    ['during setup', 'GET /profile', refuseRequest(404, 'not_found')],
     ['with notifications off', 'GET /account', buildAccount({ notificationsEnabled: false })],
   ])('it does not ask for permission %s', async (_, route, response) => {
     const backend = createFakeBackend();
@@ -125,7 +130,7 @@ test('the socket is closed in the background and open in the foreground', async 
 
 test('a response that was computed before a change of the account does not revert it', async () => {
   const { store, backend } = await createTestApp();
-  backend.on('GET /account', delay(1_000, buildAccount({ notificationsEnabled: true })));
+  backend.on('GET /account', delayResponse(1_000, buildAccount({ notificationsEnabled: true })));
   void store.dispatch(loadAccount());
 
   await store.dispatch(setNotificationsEnabled(false));
@@ -138,7 +143,7 @@ test.each(['GET /account', 'GET /filters', 'GET /communities', 'GET /likes'])(
   'a failed %s is repeated when the socket reconnects',
   async route => {
     const backend = createFakeBackend();
-    backend.on(route, refuse(503, 'unavailable'));
+    backend.on(route, refuseRequest(503, 'unavailable'));
     const { services } = await createTestApp({ backend });
     backend.requests.length = 0;
 
@@ -166,7 +171,7 @@ test('a list that was computed before a join does not remove the community', asy
   backend.on('POST /communities/join', ALPHA_BATCH);
   backend.on(
     'GET /communities',
-    inSequence(delay(1_000, { communities: [] }), { communities: [ALPHA_BATCH] }),
+    respondInSequence(delayResponse(1_000, { communities: [] }), { communities: [ALPHA_BATCH] }),
   );
   void store.dispatch(loadCommunities({ isBlocking: false }));
 
@@ -178,7 +183,7 @@ test('a list that was computed before a join does not remove the community', asy
 
 test('a join that is repeated after a lost response lists the community', async () => {
   const { store, backend } = await createTestApp();
-  backend.on('POST /communities/join', refuse(409, 'already_joined'));
+  backend.on('POST /communities/join', refuseRequest(409, 'already_joined'));
   backend.on('GET /communities', { communities: [ALPHA_BATCH] });
 
   await store.dispatch(joinCommunity({ code: 'ALPHA1' }));

@@ -1,8 +1,8 @@
 import {
   createFakeBackend,
-  failWith,
-  inSequence,
-  refuse,
+  failRequest,
+  refuseRequest,
+  respondInSequence,
   serveMatches,
   serveMessages,
 } from '../../test/fakeBackend';
@@ -12,6 +12,7 @@ import {
   createTestApp,
   PERSISTENCE_DELAY_MS,
   restartApp,
+  sendServerFrame,
   setOnline,
 } from '../../test/testApp';
 import {
@@ -54,7 +55,6 @@ async function sendMessage({ store }, text) {
   return payload.clientId;
 }
 
-const sendFrame = ({ services }, type, data) => services.socketServer.sendFrame({ type, data });
 const getTexts = ({ store }) => selectHistory(store.getState(), MATCH_ID).map(({ text }) => text);
 const getSentData = ({ services }) => services.socketServer.receivedFrames.map(({ data }) => data);
 
@@ -87,7 +87,7 @@ describe('sending', () => {
     const message = buildMessage({ senderId: USER_ID, clientId, text: 'Hello' });
     const ack = { clientId, id: message.id, sequenceNumber: 1 };
 
-    frameTypes.forEach(type => sendFrame(app, type, type === 'message.ack' ? ack : message));
+    frameTypes.forEach(type => sendServerFrame(app, type, type === 'message.ack' ? ack : message));
 
     expect(selectHistory(app.store.getState(), MATCH_ID)).toEqual([message]);
     expect(getUnsentStatuses(app)).toEqual([]);
@@ -108,7 +108,7 @@ describe('sending', () => {
   test('a retry sends the same clientId', async () => {
     const app = await startWithChat();
     const clientId = await sendMessage(app, 'Hello');
-    sendFrame(app, 'message.rejected', { clientId, code: 'rate_limited' });
+    sendServerFrame(app, 'message.rejected', { clientId, code: 'rate_limited' });
 
     app.store.dispatch(messageRetried({ clientId }));
 
@@ -149,9 +149,9 @@ describe('sending', () => {
   test('a rejection reveals an unmatch whose event was missed', async () => {
     const app = await startWithChat();
     const clientId = await sendMessage(app, 'Hello');
-    app.backend.on(`GET /matches/${MATCH_ID}`, refuse(404, 'not_found'));
+    app.backend.on(`GET /matches/${MATCH_ID}`, refuseRequest(404, 'not_found'));
 
-    sendFrame(app, 'message.rejected', { clientId, code: 'not_found' });
+    sendServerFrame(app, 'message.rejected', { clientId, code: 'not_found' });
     await advanceTime(0);
 
     expect(selectMatchEnd(app.store.getState(), MATCH_ID)).toBe('remote');
@@ -163,12 +163,12 @@ describe('receiving', () => {
     const app = await startWithChat(buildMessages(1, 1));
     app.backend.on(
       MESSAGES_ROUTE,
-      inSequence(failWith('timeout'), serveMessages(buildMessages(1, 4))),
+      respondInSequence(failRequest('timeout'), serveMessages(buildMessages(1, 4))),
     );
-    app.backend.on('GET /matches', failWith('timeout'));
+    app.backend.on('GET /matches', failRequest('timeout'));
     app.backend.requests.length = 0;
 
-    sendFrame(app, 'message.new', buildMessage({ sequenceNumber: 4 }));
+    sendServerFrame(app, 'message.new', buildMessage({ sequenceNumber: 4 }));
     await advanceTime(1_000);
 
     expect(app.backend.getRequests(MESSAGES_ROUTE).map(({ query }) => query.after)).toEqual([1, 1]);
@@ -210,7 +210,7 @@ describe('receiving', () => {
     const app = await startWithChat();
     const state = app.store.getState();
 
-    sendFrame(app, 'typing.started', {});
+    sendServerFrame(app, 'typing.started', {});
 
     expect(app.store.getState()).toBe(state);
   });
@@ -219,9 +219,13 @@ describe('receiving', () => {
 describe('read receipts', () => {
   test('a read on another device leaves a later message unread', async () => {
     const app = await startWithChat(buildMessages(1, 3));
-    sendFrame(app, 'message.new', buildMessage({ sequenceNumber: 4 }));
+    sendServerFrame(app, 'message.new', buildMessage({ sequenceNumber: 4 }));
 
-    sendFrame(app, 'message.read', { matchId: MATCH_ID, readerId: USER_ID, sequenceNumber: 3 });
+    sendServerFrame(app, 'message.read', {
+      matchId: MATCH_ID,
+      readerId: USER_ID,
+      sequenceNumber: 3,
+    });
 
     expect(selectMatch(app.store.getState(), MATCH_ID).unreadCount).toBe(1);
   });
@@ -241,7 +245,7 @@ describe('read receipts', () => {
     const app = await startWithChat(buildMessages(1, 3));
     const read = { matchId: MATCH_ID, sequenceNumber: 3 };
     app.store.dispatch(markMessagesRead(read));
-    sendFrame(app, 'message.read', { ...read, readerId: USER_ID });
+    sendServerFrame(app, 'message.read', { ...read, readerId: USER_ID });
 
     await setOnline(app, false);
     await setOnline(app, true);
@@ -254,7 +258,7 @@ describe('a match that ended while the app was offline', () => {
   async function reconnectWithoutMatch(app) {
     app.store.dispatch(chatClosed(MATCH_ID));
     serveMatches(app.backend, []);
-    app.backend.on(`GET /matches/${MATCH_ID}`, refuse(404, 'not_found'));
+    app.backend.on(`GET /matches/${MATCH_ID}`, refuseRequest(404, 'not_found'));
     await setOnline(app, true);
   }
 

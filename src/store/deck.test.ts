@@ -1,10 +1,10 @@
 import { Image } from 'react-native';
 import {
   createFakeBackend,
-  delay,
-  hang,
-  inSequence,
-  refuse,
+  delayResponse,
+  neverRespond,
+  refuseRequest,
+  respondInSequence,
   servePages,
 } from '../../test/fakeBackend';
 import { buildOwnProfile, buildSuggestions } from '../../test/fixtures';
@@ -60,7 +60,7 @@ describe('prefetch', () => {
 
   test('with 5 s of latency, a swipe per second never empties the deck', async () => {
     const app = await startWithDeck(MANY_IDS);
-    app.backend.on('GET /discover', delay(5_000, serveDeck(MANY_IDS)));
+    app.backend.on('GET /discover', delayResponse(5_000, serveDeck(MANY_IDS)));
 
     for (const profileId of MANY_IDS) {
       expect(getCardIds(app)[0]).toBe(profileId);
@@ -86,7 +86,7 @@ describe('prefetch', () => {
 describe('status without cards', () => {
   test('a failed load is not an exhausted deck', async () => {
     const app = await startWithDeck([]);
-    app.backend.on('GET /discover', refuse(500, 'internal'));
+    app.backend.on('GET /discover', refuseRequest(500, 'internal'));
 
     app.store.dispatch(openDeck());
     await advanceTime(0);
@@ -123,7 +123,7 @@ describe('swipes', () => {
     const stored = { match: null };
     app.backend.on(
       'POST /swipes',
-      delay(100, inSequence(stored, refuse(404, 'not_found'), stored)),
+      delayResponse(100, respondInSequence(stored, refuseRequest(404, 'not_found'), stored)),
     );
 
     await setOnline(app, true);
@@ -138,7 +138,7 @@ describe('swipes', () => {
     const offlineApp = await startWithDeck(['A', 'B']);
     await setOnline(offlineApp, false);
     passProfiles(offlineApp, ['A']);
-    offlineApp.backend.on('GET /discover', delay(1_000, serveDeck(['A', 'B'])));
+    offlineApp.backend.on('GET /discover', delayResponse(1_000, serveDeck(['A', 'B'])));
 
     const app = await restartApp(offlineApp);
     await advanceTime(1_000);
@@ -152,7 +152,7 @@ describe('swipes', () => {
     [429, 'rate_limited'],
   ])('a %i is retried before the next swipe is sent', async (status, code) => {
     const app = await startWithDeck(['A', 'B']);
-    app.backend.on('POST /swipes', inSequence(refuse(status, code), { match: null }));
+    app.backend.on('POST /swipes', respondInSequence(refuseRequest(status, code), { match: null }));
 
     passProfiles(app, ['A', 'B']);
     await advanceTime(1_000);
@@ -162,7 +162,7 @@ describe('swipes', () => {
 
   test('a slow swipe does not open the waiting dialog', async () => {
     const app = await startWithDeck(['A']);
-    app.backend.on('POST /swipes', hang);
+    app.backend.on('POST /swipes', neverRespond);
 
     passProfiles(app, ['A']);
     await advanceTime(5_000);
@@ -236,7 +236,10 @@ describe('reload', () => {
 
   test('a late page of the previous filter is discarded', async () => {
     const app = await startWithDeck([]);
-    app.backend.on('GET /discover', inSequence(delay(1_000, serveDeck(['A'])), serveDeck(['B'])));
+    app.backend.on(
+      'GET /discover',
+      respondInSequence(delayResponse(1_000, serveDeck(['A'])), serveDeck(['B'])),
+    );
     app.store.dispatch(openDeck());
     await advanceTime(0);
 

@@ -1,8 +1,8 @@
 import {
   createFakeBackend,
-  delay,
-  inSequence,
-  refuse,
+  delayResponse,
+  refuseRequest,
+  respondInSequence,
   serveMatches,
   servePages,
 } from '../../test/fakeBackend';
@@ -14,7 +14,13 @@ import {
   MATCH_ID,
   PARTNER_ID,
 } from '../../test/fixtures';
-import { advanceTime, createTestApp, restartApp, setOnline } from '../../test/testApp';
+import {
+  advanceTime,
+  createTestApp,
+  restartApp,
+  sendServerFrame,
+  setOnline,
+} from '../../test/testApp';
 import {
   announcementDismissed,
   loadMatches,
@@ -51,10 +57,6 @@ function getListedIds({ store }) {
   return selectListedMatches(store.getState()).map(({ id }) => id);
 }
 
-function sendFrame({ services }, type, data) {
-  services.socketServer.sendFrame({ type, data });
-}
-
 beforeEach(() => jest.useFakeTimers());
 
 describe('list', () => {
@@ -62,7 +64,7 @@ describe('list', () => {
     const [first, second] = buildMatches(2);
     const app = await startWithMatches([first, second]);
 
-    sendFrame(app, 'message.new', buildMessage({ matchId: second.id }));
+    sendServerFrame(app, 'message.new', buildMessage({ matchId: second.id }));
 
     expect(getListedIds(app)).toEqual([second.id, first.id]);
   });
@@ -71,7 +73,7 @@ describe('list', () => {
     const app = await startWithMatches([buildMatch()]);
     await setOnline(app, false);
     serveMatches(app.backend, []);
-    app.backend.on(`GET /matches/${MATCH_ID}`, refuse(404, 'not_found'));
+    app.backend.on(`GET /matches/${MATCH_ID}`, refuseRequest(404, 'not_found'));
 
     await setOnline(app, true);
 
@@ -80,10 +82,13 @@ describe('list', () => {
 
   test('a page computed before a match was made does not remove it', async () => {
     const app = await startWithMatches([]);
-    app.backend.on('GET /matches', delay(1_000, servePages('matches', [], { badgeCount: 0 })));
+    app.backend.on(
+      'GET /matches',
+      delayResponse(1_000, servePages('matches', [], { badgeCount: 0 })),
+    );
     void app.store.dispatch(loadMatches(BACKGROUND));
 
-    sendFrame(app, 'match.new', NEW_MATCH);
+    sendServerFrame(app, 'match.new', NEW_MATCH);
     await advanceTime(1_000);
 
     expect(getListedIds(app)).toEqual([MATCH_ID]);
@@ -93,10 +98,10 @@ describe('list', () => {
     const app = await startWithMatches([buildMatch()]);
     const partner = buildPartner({ name: '', logoUrl: null, status: 'deleted' });
     const page = servePages('matches', [buildMatch()], { badgeCount: 0 });
-    app.backend.on('GET /matches', delay(1_000, page));
+    app.backend.on('GET /matches', delayResponse(1_000, page));
     void app.store.dispatch(loadMatches(BACKGROUND));
 
-    sendFrame(app, 'match.updated', buildMatch({ partner }));
+    sendServerFrame(app, 'match.updated', buildMatch({ partner }));
     await advanceTime(1_000);
 
     expect(selectListedMatches(app.store.getState())[0].partner).toEqual(partner);
@@ -126,7 +131,7 @@ describe('list', () => {
   test('a failed load is retried', async () => {
     const app = await startWithMatches([]);
     const page = servePages('matches', [buildMatch()], { badgeCount: 0 });
-    app.backend.on('GET /matches', inSequence(refuse(503, 'unavailable'), page));
+    app.backend.on('GET /matches', respondInSequence(refuseRequest(503, 'unavailable'), page));
 
     await app.store.dispatch(loadMatches(BACKGROUND));
     await advanceTime(1_000);
@@ -161,7 +166,7 @@ describe('badge', () => {
     const counts = [selectMatchBadgeCount(app.store.getState())];
 
     for (const sequenceNumber of [1, 2, 2]) {
-      sendFrame(app, 'message.new', buildMessage({ sequenceNumber }));
+      sendServerFrame(app, 'message.new', buildMessage({ sequenceNumber }));
       counts.push(selectMatchBadgeCount(app.store.getState()));
     }
 
@@ -187,7 +192,7 @@ describe('announcements', () => {
     const app = await startWithMatches([]);
     await setOnline(app, false);
     app.store.dispatch(likePartner());
-    app.backend.on('POST /swipes', delay(100, { match: NEW_MATCH }));
+    app.backend.on('POST /swipes', delayResponse(100, { match: NEW_MATCH }));
 
     await setOnline(app, true);
     await advanceTime(100);
@@ -197,10 +202,10 @@ describe('announcements', () => {
 
   test('an own like is celebrated once when match.new precedes its response', async () => {
     const app = await startWithMatches([]);
-    app.backend.on('POST /swipes', delay(100, { match: NEW_MATCH }));
+    app.backend.on('POST /swipes', delayResponse(100, { match: NEW_MATCH }));
     app.store.dispatch(likePartner());
 
-    sendFrame(app, 'match.new', NEW_MATCH);
+    sendServerFrame(app, 'match.new', NEW_MATCH);
     expect(selectCelebratedMatch(app.store.getState())).toEqual(NEW_MATCH);
     app.store.dispatch(announcementDismissed(MATCH_ID));
     await advanceTime(100);
@@ -212,7 +217,7 @@ describe('announcements', () => {
   test("the partner's like raises a notice and no celebration", async () => {
     const app = await startWithMatches([]);
 
-    sendFrame(app, 'match.new', NEW_MATCH);
+    sendServerFrame(app, 'match.new', NEW_MATCH);
 
     expect(selectMatchNotice(app.store.getState())).toEqual({
       matchId: MATCH_ID,
@@ -223,11 +228,11 @@ describe('announcements', () => {
 
   test('a notice is not repeated after a restart', async () => {
     const firstApp = await startWithMatches([]);
-    sendFrame(firstApp, 'match.new', NEW_MATCH);
+    sendServerFrame(firstApp, 'match.new', NEW_MATCH);
     firstApp.store.dispatch(announcementDismissed(MATCH_ID));
     const app = await restartApp(firstApp);
 
-    sendFrame(app, 'match.new', NEW_MATCH);
+    sendServerFrame(app, 'match.new', NEW_MATCH);
 
     expect(selectMatchNotice(app.store.getState())).toBeUndefined();
   });

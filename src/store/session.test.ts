@@ -1,10 +1,10 @@
 import {
   createFakeBackend,
-  delay,
-  failWith,
-  hang,
-  inSequence,
-  refuse,
+  delayResponse,
+  failRequest,
+  neverRespond,
+  refuseRequest,
+  respondInSequence,
 } from '../../test/fakeBackend';
 import {
   buildAccount,
@@ -36,13 +36,13 @@ import {
 
 const CREDENTIALS = { email: 'founder@example.com', password: 'correct horse' };
 const OTHER_SESSION = { userId: 'user-2', accessToken: 'other-access', refreshToken: 'other' };
-const UNAUTHORIZED = refuse(401, 'unauthorized');
+const UNAUTHORIZED = refuseRequest(401, 'unauthorized');
 
 /** The member has the card `B` left, and a like on `A` that the server does not answer. */
 async function startWithQueuedLike() {
   const backend = createFakeBackend();
   backend.on('GET /discover', { suggestions: buildSuggestions(['A', 'B']), nextCursor: null });
-  backend.on('POST /swipes', hang);
+  backend.on('POST /swipes', neverRespond);
   const app = await createTestApp({ backend });
   app.store.dispatch(swipeProfile({ toId: 'A', decision: 'like' }));
   await advanceTime(0);
@@ -50,14 +50,14 @@ async function startWithQueuedLike() {
 }
 
 async function expireSession({ store, backend }) {
-  backend.on('GET /account', inSequence(UNAUTHORIZED, buildAccount()));
+  backend.on('GET /account', respondInSequence(UNAUTHORIZED, buildAccount()));
   backend.on('POST /auth/refresh', UNAUTHORIZED);
   await store.dispatch(loadAccount());
 }
 
 async function logInOtherAccount({ store, backend }) {
   backend.on('POST /auth/login', OTHER_SESSION);
-  backend.on('GET /discover', hang);
+  backend.on('GET /discover', neverRespond);
   await store.dispatch(logIn(CREDENTIALS)).unwrap();
   await advanceTime(60_000);
 }
@@ -72,8 +72,8 @@ describe('sign-in', () => {
   test.each([
     ['a live profile', buildOwnProfile(), 'ready'],
     ['a draft', buildOwnProfile({ status: 'draft' }), 'setup'],
-    ['no profile', refuse(404, 'not_found'), 'setup'],
-    ['a profile that fails to load', refuse(500, 'internal'), 'profileFailed'],
+    ['no profile', refuseRequest(404, 'not_found'), 'setup'],
+    ['a profile that fails to load', refuseRequest(500, 'internal'), 'profileFailed'],
   ])('log-in with %s leads to its phase', async (_, profileResponse, expectedPhase) => {
     const { store, backend } = await createTestApp({ isSignedIn: false });
     backend.on('GET /profile', profileResponse);
@@ -86,7 +86,7 @@ describe('sign-in', () => {
 
   test('wrong credentials reject with the refusal', async () => {
     const { store, backend } = await createTestApp({ isSignedIn: false });
-    backend.on('POST /auth/login', refuse(401, 'invalid_credentials'));
+    backend.on('POST /auth/login', refuseRequest(401, 'invalid_credentials'));
 
     await expect(store.dispatch(logIn(CREDENTIALS)).unwrap()).rejects.toMatchObject({
       kind: 'refused',
@@ -122,7 +122,7 @@ describe('refresh', () => {
     const rotated = buildSession({ accessToken: 'access-2', refreshToken: 'refresh-2' });
     backend.on(
       'POST /auth/refresh',
-      inSequence(failWith('timeout'), refuse(503, 'unavailable'), rotated),
+      respondInSequence(failRequest('timeout'), refuseRequest(503, 'unavailable'), rotated),
     );
 
     for (const expectedStatus of ['rejected', 'rejected', 'fulfilled']) {
@@ -136,7 +136,7 @@ describe('refresh', () => {
   test('the old refresh token is sent again after a lost response and a restart', async () => {
     const app = await createTestApp();
     app.backend.on('GET /account', UNAUTHORIZED);
-    app.backend.on('POST /auth/refresh', failWith('timeout'));
+    app.backend.on('POST /auth/refresh', failRequest('timeout'));
     await app.store.dispatch(loadAccount());
 
     await restartApp(app);
@@ -184,8 +184,11 @@ describe('log-out', () => {
     const app = await startWithQueuedLike();
     const { store, backend } = app;
     const formerAccount = buildAccount({ email: 'former@example.com' });
-    backend.on('GET /account', inSequence(delay(5_000, formerAccount), hang));
-    backend.on('GET /matches', inSequence(delay(5_000, UNAUTHORIZED), hang));
+    backend.on(
+      'GET /account',
+      respondInSequence(delayResponse(5_000, formerAccount), neverRespond),
+    );
+    backend.on('GET /matches', respondInSequence(delayResponse(5_000, UNAUTHORIZED), neverRespond));
     void store.dispatch(loadAccount());
     void store.dispatch(loadMatches({ isBlocking: false }));
     await advanceTime(0);
@@ -228,7 +231,7 @@ describe('log-out', () => {
 
   test('an undelivered one precedes the next log-in, so that its pushes stop', async () => {
     const app = await createTestApp();
-    app.backend.on('POST /auth/logout', inSequence(failWith('offline'), null));
+    app.backend.on('POST /auth/logout', respondInSequence(failRequest('offline'), null));
     await app.store.dispatch(logOut());
     await advanceTime(0);
     app.backend.requests.length = 0;
@@ -257,7 +260,7 @@ describe('account deletion', () => {
 
   test('it erases the cache when the session ends before its response arrives', async () => {
     const app = await startWithQueuedLike();
-    app.backend.on('DELETE /account', hang);
+    app.backend.on('DELETE /account', neverRespond);
     void app.store.dispatch(deleteAccount());
 
     await expireSession(app);
@@ -267,7 +270,7 @@ describe('account deletion', () => {
 
   test('it erases the cache when its response is lost and the session ends after a restart', async () => {
     const offlineApp = await startWithQueuedLike();
-    offlineApp.backend.on('DELETE /account', hang);
+    offlineApp.backend.on('DELETE /account', neverRespond);
     void offlineApp.store.dispatch(deleteAccount());
     await setOnline(offlineApp, false);
     const app = await restartApp(offlineApp, { isOnline: false });
@@ -282,7 +285,7 @@ describe('account deletion', () => {
 
   test('after a failure, a later forced log-out keeps the cache', async () => {
     const app = await startWithQueuedLike();
-    app.backend.on('DELETE /account', failWith('timeout'));
+    app.backend.on('DELETE /account', failRequest('timeout'));
     await app.store.dispatch(deleteAccount());
     await advanceTime(0);
 
@@ -293,7 +296,7 @@ describe('account deletion', () => {
 
   test('a failure keeps the session and reopens the socket', async () => {
     const { store, backend, services } = await createTestApp();
-    backend.on('DELETE /account', refuse(500, 'internal'));
+    backend.on('DELETE /account', refuseRequest(500, 'internal'));
 
     await store.dispatch(deleteAccount());
 

@@ -1,9 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
-import { createFakeBackend, failWith, refuse } from '../../../test/fakeBackend';
-import { fillInput } from '../../../test/fill';
-import { pressControl } from '../../../test/press';
+import { createFakeBackend, failRequest, refuseRequest } from '../../../test/fakeBackend';
+import { fillInput, pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { selectAppPhase } from '../../store';
 import { sessionExpired } from '../../store/events';
@@ -63,7 +62,7 @@ describe('Welcome', () => {
 describe('Sign up', () => {
   test('leads to setup', async () => {
     const { store, backend } = await renderAuth('SignUp');
-    backend.on('GET /profile', refuse(404, 'not_found'));
+    backend.on('GET /profile', refuseRequest(404, 'not_found'));
     await submitCredentials('Create account');
     expect(selectAppPhase(store.getState())).toBe('setup');
   });
@@ -77,7 +76,7 @@ describe('Sign up', () => {
 
   test('carries a taken address over to Log in', async () => {
     const { backend } = await renderAuth('SignUp');
-    backend.on('POST /auth/signup', refuse(409, 'email_taken'));
+    backend.on('POST /auth/signup', refuseRequest(409, 'email_taken'));
     await submitCredentials('Create account');
     expect(screen.getByText('This e-mail address already has an account.')).toBeVisible();
     await pressControl('I already have an account');
@@ -88,7 +87,7 @@ describe('Sign up', () => {
     const { backend } = await renderAuth('SignUp');
     backend.on(
       'POST /auth/signup',
-      refuse(400, 'validation_failed', { fields: { email: 'invalid' } }),
+      refuseRequest(400, 'validation_failed', { fields: { email: 'invalid' } }),
     );
     await submitCredentials('Create account');
     expect(screen.getByText("This isn't valid.")).toBeVisible();
@@ -111,14 +110,14 @@ describe('Sign up', () => {
 describe('Log in', () => {
   test('reports wrong credentials', async () => {
     const { backend } = await renderAuth('LogIn');
-    backend.on('POST /auth/login', refuse(401, 'invalid_credentials'));
+    backend.on('POST /auth/login', refuseRequest(401, 'invalid_credentials'));
     await submitCredentials('Log in');
     expect(screen.getByText("That e-mail address and password don't match.")).toBeVisible();
   });
 
   test('keeps the input after a timeout', async () => {
     const { backend } = await renderAuth('LogIn');
-    backend.on('POST /auth/login', failWith('timeout'));
+    backend.on('POST /auth/login', failRequest('timeout'));
     await submitCredentials('Log in');
     expect(screen.getByText(/didn't answer in time/)).toBeVisible();
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('correct horse');
@@ -133,7 +132,7 @@ describe('Password reset', () => {
 
   test('stays on the request when the server cannot send mail', async () => {
     const { backend } = await renderAuth('ResetPassword');
-    backend.on('POST /auth/password-reset', refuse(503, 'mail_unavailable'));
+    backend.on('POST /auth/password-reset', refuseRequest(503, 'mail_unavailable'));
     await requestCode();
     expect(screen.getByText(/can't send e-mail/)).toBeVisible();
     expect(screen.queryByLabelText('Code')).toBeNull();
@@ -141,7 +140,7 @@ describe('Password reset', () => {
 
   test('reports a wrong code', async () => {
     const { backend } = await renderAuth('ResetPassword');
-    backend.on('POST /auth/password-reset/confirm', refuse(400, 'invalid_code'));
+    backend.on('POST /auth/password-reset/confirm', refuseRequest(400, 'invalid_code'));
     await requestCode();
     await fillInput('Code', '123456');
     await fillInput('New password', 'correct horse');

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { FlashList } from '@shopify/flash-list';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Text } from 'react-native';
-import { createFakeBackend, refuse, serveMatches } from '../../../test/fakeBackend';
+import { createFakeBackend, refuseRequest, serveMatches } from '../../../test/fakeBackend';
 import {
   buildMatch,
   buildMessage,
@@ -12,6 +12,7 @@ import {
   MATCH_ID,
   PARTNER_ID,
 } from '../../../test/fixtures';
+import { getButton } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { advanceTime, PERSISTENCE_DELAY_MS } from '../../../test/testApp';
 import { ToastHost } from '../../components/ToastHost';
@@ -56,7 +57,6 @@ async function pressElement(element) {
   await act(() => advanceTime(PERSISTENCE_DELAY_MS));
 }
 
-const getButton = name => screen.getByRole('button', { name });
 const typeMessage = text => fireEvent.changeText(screen.getByLabelText('Message'), text);
 
 function getReadNumbers(server) {
@@ -172,7 +172,7 @@ test("the partner's unmatch closes the chat with a notice", async () => {
 
 test('a failed load is not an empty chat', async () => {
   const backend = createBackend(buildMessages(1, 1));
-  backend.on('GET /matches/:matchId/messages', refuse(500, 'internal'));
+  backend.on('GET /matches/:matchId/messages', refuseRequest(500, 'internal'));
 
   await openChat(backend);
 

@@ -16,7 +16,7 @@ import {
 } from '../../store';
 import { createThemedStyles } from '../../theme';
 import { getPartnerName } from '../../utils/partnerName';
-import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+import { OfflineBanner } from '../overlays/OfflineBanner';
 import { SafetySheet, type SafetyView } from '../safety/SafetySheet';
 import { ChatHeader } from './ChatHeader';
 import { ChatSkeleton } from './ChatSkeleton';
@@ -75,7 +75,7 @@ export function ChatScreen({ navigation, route }: RootScreenProps<'Chat'>) {
           onOpenMenu={openMenu}
         />
         {status !== 'offline' && (
-          <ConnectedOfflineBanner message={t('chat.offline')} style={styles.banner} />
+          <OfflineBanner message={t('chat.offline')} style={styles.banner} />
         )}
         {!hasEnded && renderContent()}
         {match && (

@@ -13,7 +13,7 @@ import {
   useAppSelector,
 } from '../../store';
 import { useIsShortScreen } from '../../theme';
-import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+import { OfflineBanner } from '../overlays/OfflineBanner';
 
 type Props = {
   hasCards: boolean;
@@ -30,7 +30,7 @@ export function DiscoverBanners({ hasCards }: Props) {
   const hasRoomForAll = !useIsShortScreen();
   return (
     <>
-      {(hasRoomForAll || hasSeenLikeNotice) && <ConnectedOfflineBanner hasContent={hasCards} />}
+      {(hasRoomForAll || hasSeenLikeNotice) && <OfflineBanner hasContent={hasCards} />}
       {isPaused && (hasRoomForAll || (hasSeenLikeNotice && isOnline)) && (
         <Banner
           icon={EyeOff}

@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createFakeBackend, refuse } from '../../../test/fakeBackend';
+import { createFakeBackend, refuseRequest } from '../../../test/fakeBackend';
 import { buildMatch, buildOwnProfile, buildSuggestions } from '../../../test/fixtures';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises, setOnline } from '../../../test/testApp';
@@ -104,7 +104,7 @@ test('a like that makes a match opens the match sheet with a haptic', async () =
 
 test('a failed load is not shown as an empty deck', async () => {
   const backend = createFakeBackend();
-  backend.on('GET /discover', refuse(500, 'internal'));
+  backend.on('GET /discover', refuseRequest(500, 'internal'));
 
   await renderWithApp(<DiscoverScreen />, { backend });
 

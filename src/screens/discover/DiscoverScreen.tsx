@@ -19,12 +19,12 @@ import {
   useAppSelector,
 } from '../../store';
 import { FiltersSheet } from '../filters/FiltersSheet';
+import { MatchCelebration } from '../overlays/MatchCelebration';
 import { Deck } from './Deck';
 import { DeckActions } from './DeckActions';
 import { DeckSkeleton } from './DeckSkeleton';
 import { DiscoverBanners } from './DiscoverBanners';
 import { DiscoverHeader } from './DiscoverHeader';
-import { MatchCelebration } from './MatchCelebration';
 import type { SwipeCardHandle } from './SwipeCard';
 
 export function DiscoverScreen() {

@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
-import { createFakeBackend, failWith } from '../../../test/fakeBackend';
+import { createFakeBackend, failRequest } from '../../../test/fakeBackend';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
-import { flushPromises } from '../../../test/testApp';
 import { emptyFilter } from '../../store';
 import { FiltersSheet } from './FiltersSheet';
 
@@ -10,18 +10,13 @@ function renderSheet(backend = createFakeBackend()) {
   return renderWithApp(<FiltersSheet onDismissed={jest.fn()} />, { backend });
 }
 
-async function pressControl(name) {
-  fireEvent.press(screen.getByLabelText(name));
-  await act(flushPromises);
-}
-
 test('Apply sends the chosen values', async () => {
   const { backend } = await renderSheet();
 
   fireEvent.changeText(screen.getByLabelText('Keyword'), '  storage ');
-  await pressControl('Seed');
-  await pressControl('100 km');
-  await pressControl('Pilot project');
+  await pressControl('Seed', 'checkbox');
+  await pressControl('100 km', 'radio');
+  await pressControl('Pilot project', 'checkbox');
   await pressControl('Apply');
 
   expect(backend.getRequests('PUT /filters')[0].body).toEqual({
@@ -35,10 +30,10 @@ test('Apply sends the chosen values', async () => {
 
 test('a failed save keeps the input and names the cause', async () => {
   const backend = createFakeBackend();
-  backend.on('PUT /filters', failWith('timeout'));
+  backend.on('PUT /filters', failRequest('timeout'));
   await renderSheet(backend);
 
-  await pressControl('Seed');
+  await pressControl('Seed', 'checkbox');
   await pressControl('Apply');
 
   expect(screen.getByText("The server didn't answer in time. Try again.")).toBeOnTheScreen();
@@ -47,7 +42,7 @@ test('a failed save keeps the input and names the cause', async () => {
 
 test("Android's back button asks before it discards changes", async () => {
   await renderSheet();
-  await pressControl('Seed');
+  await pressControl('Seed', 'checkbox');
 
   fireEvent(screen.UNSAFE_getAllByType(Modal)[0], 'requestClose');
 
@@ -56,7 +51,7 @@ test("Android's back button asks before it discards changes", async () => {
 
 test('discarding closes the sheet only after its dialog has left the screen', async () => {
   await renderSheet();
-  await pressControl('Seed');
+  await pressControl('Seed', 'checkbox');
   await pressControl('Close');
   jest.useFakeTimers();
 

@@ -24,8 +24,8 @@ import {
   useAppSelector,
 } from '../../store';
 import { radii, SCREEN_MARGIN } from '../../theme';
-import { MatchCelebration } from '../discover/MatchCelebration';
-import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+import { MatchCelebration } from '../overlays/MatchCelebration';
+import { OfflineBanner } from '../overlays/OfflineBanner';
 import { LikeRow } from './LikeRow';
 
 /** The next row moves under the finger, so the second press of a double tap is ignored. */
@@ -73,7 +73,7 @@ export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
         <CountBadge count={likeCount} />
       </ScreenHeader>
       <View style={styles.margins}>
-        <ConnectedOfflineBanner hasContent={status === 'ready'} />
+        <OfflineBanner hasContent={status === 'ready'} />
       </View>
       {status === 'ready' && (
         <FlashList

@@ -1,7 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { createFakeBackend, refuse, serveMatches, servePages } from '../../../test/fakeBackend';
+import {
+  createFakeBackend,
+  refuseRequest,
+  serveMatches,
+  servePages,
+} from '../../../test/fakeBackend';
 import {
   buildMatch,
   buildMatches,
@@ -10,6 +15,7 @@ import {
   MATCH_ID,
   USER_ID,
 } from '../../../test/fixtures';
+import { getButton } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { advanceTime } from '../../../test/testApp';
 import { chatDraftChanged } from '../../store';
@@ -34,8 +40,6 @@ async function searchFor(text) {
   await act(() => advanceTime(1_000));
 }
 
-const getButton = name => screen.getByRole('button', { name });
-
 beforeEach(() => jest.useFakeTimers());
 
 test('without matches it says so', async () => {
@@ -45,7 +49,7 @@ test('without matches it says so', async () => {
 });
 
 test('a failed load is not an empty list', async () => {
-  await renderMatches([], backend => backend.on('GET /matches', refuse(500, 'internal')));
+  await renderMatches([], backend => backend.on('GET /matches', refuseRequest(500, 'internal')));
 
   expect(getButton('Try again')).toBeOnTheScreen();
   expect(screen.queryByText('No matches yet.')).toBeNull();

@@ -18,8 +18,8 @@ import {
   useAppSelector,
 } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
-import { MatchCelebration } from '../discover/MatchCelebration';
-import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+import { MatchCelebration } from '../overlays/MatchCelebration';
+import { OfflineBanner } from '../overlays/OfflineBanner';
 import { LikesEntry } from './LikesEntry';
 import { MatchesSkeleton } from './MatchesSkeleton';
 import { MatchList } from './MatchList';
@@ -80,7 +80,7 @@ export function MatchesScreen() {
       <ScreenHeader title={t('matches.title')} />
       {status === 'ready' && (
         <View style={styles.controls}>
-          <ConnectedOfflineBanner />
+          <OfflineBanner />
           <SearchBox label={t('matches.search')} value={searchText} onChangeText={setSearchText} />
         </View>
       )}

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { refuse } from '../../../test/fakeBackend';
-import { pressControl } from '../../../test/press';
+import { refuseRequest } from '../../../test/fakeBackend';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { i18n } from '../../i18n';
 import { ChangePasswordScreen } from './ChangePasswordScreen';
@@ -23,7 +23,7 @@ test('a wrong current password is reported, and the new one is kept', async () =
   const { backend } = await renderWithApp(<ChangePasswordScreen />);
   backend.on(
     'PUT /account/password',
-    refuse(400, 'validation_failed', { fields: { currentPassword: 'incorrect' } }),
+    refuseRequest(400, 'validation_failed', { fields: { currentPassword: 'incorrect' } }),
   );
 
   await submitPasswords('wrong password', 'new password');

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createFakeBackend, failWith, refuse } from '../../../test/fakeBackend';
-import { pressControl } from '../../../test/press';
+import { createFakeBackend, failRequest, refuseRequest } from '../../../test/fakeBackend';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { CommunitiesSection } from './CommunitiesSection';
 
@@ -29,10 +29,10 @@ test('a join shows the tag and clears the field', async () => {
 });
 
 test.each([
-  ['Code not found', refuse(404, 'code_not_found')],
-  ['Already joined', refuse(409, 'already_joined')],
-  ['This community is closed', refuse(423, 'community_closed')],
-  ["The server didn't answer in time. Try again.", failWith('timeout')],
+  ['Code not found', refuseRequest(404, 'code_not_found')],
+  ['Already joined', refuseRequest(409, 'already_joined')],
+  ['This community is closed', refuseRequest(423, 'community_closed')],
+  ["The server didn't answer in time. Try again.", failRequest('timeout')],
 ])('a failed join shows "%s" and keeps the code', async (message, responder) => {
   await renderSection({ 'POST /communities/join': responder });
 
@@ -53,7 +53,7 @@ test('a blank code is not sent, so it costs no attempt', async () => {
 
 test('a block counts down and then allows joining again', async () => {
   await renderSection({
-    'POST /communities/join': refuse(429, 'join_blocked', { retryAfterSeconds: 90 }),
+    'POST /communities/join': refuseRequest(429, 'join_blocked', { retryAfterSeconds: 90 }),
   });
   jest.useFakeTimers();
 
@@ -80,7 +80,7 @@ test('Leave removes the tag after a confirmation', async () => {
 });
 
 test('a failed load can be repeated', async () => {
-  const { backend } = await renderSection({ 'GET /communities': refuse(500, 'internal') });
+  const { backend } = await renderSection({ 'GET /communities': refuseRequest(500, 'internal') });
   backend.on('GET /communities', { communities: [ALPHA_BATCH] });
 
   await pressControl('Try again');

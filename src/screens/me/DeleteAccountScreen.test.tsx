@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { failWith } from '../../../test/fakeBackend';
-import { pressControl } from '../../../test/press';
+import { failRequest } from '../../../test/fakeBackend';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { ToastHost } from '../../components/ToastHost';
 import { selectAppPhase } from '../../store';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 async function openConfirmation() {
   const app = await renderWithApp(
@@ -38,7 +38,7 @@ test('confirming deletes the account and ends the session', async () => {
 
 test('a failed deletion keeps the session and names the cause', async () => {
   const { backend, store } = await openConfirmation();
-  backend.on('DELETE /account', failWith('timeout'));
+  backend.on('DELETE /account', failRequest('timeout'));
 
   await pressControl('Delete for good');
 

@@ -1,8 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { failWith, hang } from '../../../test/fakeBackend';
+import { failRequest, neverRespond } from '../../../test/fakeBackend';
 import { PARTNER_ID } from '../../../test/fixtures';
-import { pressControl } from '../../../test/press';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { ToastHost } from '../../components/ToastHost';
@@ -10,7 +10,7 @@ import { selectAppPhase, selectLanguage, swipeProfile } from '../../store';
 import { foregroundChanged } from '../../store/deviceSlice';
 import { MeScreen } from './MeScreen';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 function renderScreen(options = {}) {
   return renderWithApp(
@@ -44,7 +44,7 @@ test('Pause visibility saves the status and marks the card', async () => {
 
 test('a switch moves before the server answers', async () => {
   const { backend } = await renderScreen();
-  backend.on('PATCH /account', hang);
+  backend.on('PATCH /account', neverRespond);
 
   await pressControl('Notifications', 'switch');
 
@@ -53,7 +53,7 @@ test('a switch moves before the server answers', async () => {
 
 test('a switch moves back after a failed save, and the cause is named', async () => {
   const { backend } = await renderScreen();
-  backend.on('PATCH /account', failWith('timeout'));
+  backend.on('PATCH /account', failRequest('timeout'));
 
   await pressControl('Notifications', 'switch');
 

@@ -12,7 +12,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useServices } from '../../services/ServicesContext';
 import { selectOwnProfile, useAppSelector } from '../../store';
 import { SCREEN_MARGIN } from '../../theme';
-import { ConnectedOfflineBanner } from '../overlays/ConnectedOfflineBanner';
+import { OfflineBanner } from '../overlays/OfflineBanner';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
 import { CommunitiesSection } from './CommunitiesSection';
@@ -32,7 +32,7 @@ export function MeScreen() {
   return (
     <Screen>
       <ScreenHeader title={t('tabs.Me')} />
-      <ConnectedOfflineBanner style={styles.banner} />
+      <OfflineBanner style={styles.banner} />
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_OFFSET}
         keyboardShouldPersistTaps="handled"

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createFakeBackend, refuse } from '../../../test/fakeBackend';
+import { createFakeBackend, refuseRequest } from '../../../test/fakeBackend';
 import { buildAccount, buildOwnProfile } from '../../../test/fixtures';
-import { pressControl } from '../../../test/press';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { ToastHost } from '../../components/ToastHost';
 import { VerifyEmailScreen } from './VerifyEmailScreen';
 
-jest.useFakeTimers();
+beforeEach(() => jest.useFakeTimers());
 
 function renderScreen(backend = createFakeBackend()) {
   return renderWithApp(
@@ -38,7 +38,7 @@ test('a right code shows the badge that the profile gains', async () => {
 
 test('a wrong code is reported at the field', async () => {
   const { backend } = await renderScreen();
-  backend.on('POST /account/email-verification/confirm', refuse(400, 'invalid_code'));
+  backend.on('POST /account/email-verification/confirm', refuseRequest(400, 'invalid_code'));
 
   await submitCode('123456');
 
@@ -47,7 +47,7 @@ test('a wrong code is reported at the field', async () => {
 
 test('no code is asked for when the mail could not be sent', async () => {
   const { backend } = await renderScreen();
-  backend.on('POST /account/email-verification', refuse(503, 'mail_unavailable'));
+  backend.on('POST /account/email-verification', refuseRequest(503, 'mail_unavailable'));
 
   await pressControl('Send code');
 

@@ -1,11 +1,12 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { hang } from '../../../test/fakeBackend';
+import { act, screen } from '@testing-library/react-native';
+import { neverRespond } from '../../../test/fakeBackend';
 import { buildMatch, MATCH_ID } from '../../../test/fixtures';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { advanceTime, setOnline } from '../../../test/testApp';
 import { ToastHost } from '../../components/ToastHost';
 import { loadMatches, swipeProfile } from '../../store';
-import { ConnectedOfflineBanner } from './ConnectedOfflineBanner';
+import { OfflineBanner } from './OfflineBanner';
 import { MatchNotice } from './MatchNotice';
 import { WaitingDialog } from './WaitingDialog';
 
@@ -13,18 +14,13 @@ const WAITING_TITLE = 'Poor connection – waiting…';
 
 async function renderSlowCall(elapsedMs) {
   const app = await renderWithApp(<WaitingDialog />);
-  app.backend.on('GET /matches', hang);
+  app.backend.on('GET /matches', neverRespond);
   app.backend.requests.length = 0;
   await act(async () => {
     void app.store.dispatch(loadMatches({ isBlocking: true }));
     await advanceTime(elapsedMs);
   });
   return app;
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await act(() => advanceTime(0));
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -40,7 +36,7 @@ describe('waiting dialog', () => {
   test('Retry sends the call again and keeps the dialog open', async () => {
     const { backend } = await renderSlowCall(15_000);
 
-    await pressButton('Retry');
+    await pressControl('Retry');
 
     expect(backend.getRequests('GET /matches')).toHaveLength(2);
     expect(screen.getByText(WAITING_TITLE)).toBeOnTheScreen();
@@ -49,14 +45,14 @@ describe('waiting dialog', () => {
   test('Cancel closes it', async () => {
     await renderSlowCall(15_000);
 
-    await pressButton('Cancel');
+    await pressControl('Cancel');
 
     expect(screen.queryByText(WAITING_TITLE)).toBeNull();
   });
 });
 
 test('the offline banner counts the queued swipes', async () => {
-  const app = await renderWithApp(<ConnectedOfflineBanner />);
+  const app = await renderWithApp(<OfflineBanner />);
   expect(screen.queryByText(/offline/)).toBeNull();
 
   await act(async () => {
@@ -77,7 +73,7 @@ test('tapping the match notice opens the chat', async () => {
   );
   act(() => services.socketServer.sendFrame({ type: 'match.new', data: buildMatch() }));
 
-  await pressButton('New match with Northlight Ventures');
+  await pressControl('New match with Northlight Ventures');
 
   expect(onOpenChat).toHaveBeenCalledWith(MATCH_ID);
 });

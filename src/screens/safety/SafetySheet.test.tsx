@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Modal } from 'react-native';
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { buildMatch, PARTNER_ID } from '../../../test/fixtures';
-import { pressControl } from '../../../test/press';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { Button } from '../../components/Button';

@@ -2,10 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen } from '@testing-library/react-native';
 import { Modal, Platform } from 'react-native';
-import { createFakeBackend, failWith, hang, refuse } from '../../../test/fakeBackend';
+import {
+  createFakeBackend,
+  failRequest,
+  neverRespond,
+  refuseRequest,
+} from '../../../test/fakeBackend';
 import { buildOwnProfile } from '../../../test/fixtures';
-import { fillInput } from '../../../test/fill';
-import { pressControl } from '../../../test/press';
+import { fillInput, pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { Button } from '../../components/Button';
@@ -66,7 +70,7 @@ describe('saving', () => {
     const { backend } = await renderEditor('Images');
     backend.on(
       'PUT /profile',
-      refuse(400, 'validation_failed', { fields: { website: 'invalid' } }),
+      refuseRequest(400, 'validation_failed', { fields: { website: 'invalid' } }),
     );
     await pressControl('Save');
     expect(screen.getByLabelText('Website')).toBeVisible();
@@ -75,7 +79,7 @@ describe('saving', () => {
 
   test('a failed save keeps the edit', async () => {
     const { backend } = await renderEditor('Basics');
-    backend.on('PUT /profile', failWith('timeout'));
+    backend.on('PUT /profile', failRequest('timeout'));
     await fillInput('Name', 'Voltfield Energy');
     await pressControl('Save');
     expect(screen.getByText(/didn't answer in time/)).toBeVisible();
@@ -157,7 +161,7 @@ describe('images', () => {
 
   test('saving waits for a running upload, which shows its progress', async () => {
     const { services, backend } = await renderEditor('Images');
-    backend.on('POST /media', hang);
+    backend.on('POST /media', neverRespond);
     await pickImage(services, 'Add photos');
     const [{ config }] = backend.getRequests('POST /media');
     act(() => config.onUploadProgress({ loaded: 40, total: 100, progress: 0.4 }));
@@ -167,7 +171,7 @@ describe('images', () => {
 
   test('a failed upload blocks saving', async () => {
     const { services, backend } = await renderEditor('Images');
-    backend.on('POST /media', failWith('timeout'));
+    backend.on('POST /media', failRequest('timeout'));
     await pickImage(services, 'Add photos');
     expect(await saveProfile(backend)).toBeUndefined();
     expect(screen.getByText("One photo didn't upload. It's still on your phone.")).toBeVisible();
@@ -175,7 +179,7 @@ describe('images', () => {
 
   test('Retry asks again for a file that was purged', async () => {
     const { services, backend } = await renderEditor('Images');
-    backend.on('POST /media', failWith('timeout'));
+    backend.on('POST /media', failRequest('timeout'));
     await pickImage(services, 'Add photos');
     services.images.compressImage.mockResolvedValue({ status: 'unreadable' });
     await pressControl('Retry uploading Photo 2');
@@ -185,7 +189,7 @@ describe('images', () => {
 
   test('a file that the server refuses is removed with the cause', async () => {
     const { services, backend } = await renderEditor('Images');
-    backend.on('POST /media', refuse(400, 'invalid_image'));
+    backend.on('POST /media', refuseRequest(400, 'invalid_image'));
     await pickImage(services, 'Add photos');
     expect(screen.getByText("That file isn't an image we can read.")).toBeVisible();
     expect(screen.getByText('1 of 6')).toBeVisible();

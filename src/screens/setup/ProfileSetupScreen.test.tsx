@@ -1,8 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { createFakeBackend, refuse } from '../../../test/fakeBackend';
-import { fillInput } from '../../../test/fill';
-import { pressControl } from '../../../test/press';
+import { createFakeBackend, refuseRequest } from '../../../test/fakeBackend';
+import { fillInput, pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
 import { flushPromises } from '../../../test/testApp';
 import { selectAppPhase, selectProfileDraft } from '../../store';
@@ -13,7 +12,7 @@ const Stack = createNativeStackNavigator();
 
 async function renderSetup(kindLabel) {
   const backend = createFakeBackend();
-  backend.on('GET /profile', refuse(404, 'not_found'));
+  backend.on('GET /profile', refuseRequest(404, 'not_found'));
   backend.on('POST /media', () => {
     const id = `upload-${backend.getRequests('POST /media').length}`;
     return { id, url: `/media/${id}` };

@@ -12,7 +12,7 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function ConnectedOfflineBanner({ message, hasContent = true, style }: Props) {
+export function OfflineBanner({ message, hasContent = true, style }: Props) {
   const { t } = useTranslation();
   const swipeCount = useAppSelector(state =>
     selectIsOnline(state) ? null : selectQueuedSwipeCount(state),
