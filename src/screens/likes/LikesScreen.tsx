@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton, SkeletonBlock } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
+import { useFailureToast } from '../../hooks/useFailureToast';
 import type { RootScreenProps } from '../../navigation/routes';
 import {
   loadInboundLikes,
@@ -34,6 +35,7 @@ const MIN_SWIPE_INTERVAL_MS = 400;
 export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const showFailure = useFailureToast();
   const insets = useSafeAreaInsets();
   const likes = useAppSelector(selectInboundLikes);
   const likeCount = useAppSelector(selectInboundLikeCount);
@@ -48,7 +50,9 @@ export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
 
   async function refreshLikes() {
     setIsRefreshing(true);
-    await dispatch(loadInboundLikes({ isBlocking: false }));
+    await dispatch(loadInboundLikes({ isBlocking: false }))
+      .unwrap()
+      .catch(showFailure);
     setIsRefreshing(false);
   }
 
@@ -57,7 +61,7 @@ export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
     [navigation],
   );
 
-  const swipe = useCallback(
+  const handleSwipe = useCallback(
     (toId: string, decision: SwipeDecision) => {
       if (Date.now() - lastSwipeTime.current >= MIN_SWIPE_INTERVAL_MS) {
         lastSwipeTime.current = Date.now();
@@ -80,7 +84,7 @@ export function LikesScreen({ navigation }: RootScreenProps<'Likes'>) {
           data={likes}
           keyExtractor={like => like.profile.id}
           renderItem={({ item }) => (
-            <LikeRow suggestion={item} onOpen={openProfile} onSwipe={swipe} />
+            <LikeRow suggestion={item} onOpen={openProfile} onSwipe={handleSwipe} />
           )}
           ListHeaderComponent={
             <AppText variant="detail" color="textMuted" style={styles.intro}>
