@@ -51,7 +51,11 @@ export function ProfileFacts({ profile, distanceKm, isDense = false }: Props) {
             <AppText variant="small" color="textMuted" isCompact>
               {label}
             </AppText>
-            <AppText variant={isDense ? 'label' : 'bodyStrong'} isCompact>
+            <AppText
+              variant={isDense ? 'label' : 'bodyStrong'}
+              numberOfLines={isDense ? 3 : undefined}
+              isCompact
+            >
               {value}
             </AppText>
           </View>

@@ -15,7 +15,7 @@ type Props = {
 /** An illustrated empty, error or offline state that fills its parent. */
 export function StateView({ icon, title, message, action }: Props) {
   const styles = useStyles();
-  const size = useIsShortScreen() ? 112 : 220;
+  const size = useIsShortScreen() ? 96 : 220;
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={[styles.circle, styles.outerRing, { width: size }]}>
@@ -43,7 +43,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 32,
-    paddingVertical: 16,
+    paddingVertical: 8,
   },
   circle: {
     aspectRatio: 1,
