@@ -63,10 +63,10 @@ test('wrong verification code', async ({ page, device, backend, t, capture }) =>
   const member = await backend.createMember('Gridwise');
   await openMe(device, member, t);
   await pressButton(page, t('me.verifyEmail.action'));
-  await pressButton(page, );
+  await pressButton(page, t('form.mailCode.send'));
   const { code } = await backend.takeMail(member.email);
   const wrongCode = code === '123456' ? '654321' : '123456';
-  await page.getByRole('textbox', { name: , exact: true }).fill(wrongCode);
+  await page.getByRole('textbox', { name: t('form.mailCode.label'), exact: true }).fill(wrongCode);
   await pressButton(page, t('me.verifyEmail.submit'));
   await expect(page.getByText(t('errors.invalid_code'))).toBeVisible();
   await capture('verify-email-wrong-code');
