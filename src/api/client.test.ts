@@ -68,6 +68,19 @@ describe('failures', () => {
 });
 
 describe('token refresh', () => {
+  test('three requests that receive 401 together share one refresh', async () => {
+    const { api, backend } = await setUpApi();
+    const expired = refuseRequest(401, 'unauthorized');
+    backend.on('GET /account', respondInSequence(expired, expired, expired, buildAccount()));
+    backend.on('POST /auth/refresh', delayResponse(500, buildSession({ accessToken: 'access-2' })));
+
+    const accounts = Promise.all([1, 2, 3].map(() => api.account.getAccount()));
+    await advanceTime(500);
+
+    expect(await accounts).toEqual(Array(3).fill(buildAccount()));
+    expect(backend.getRequests('POST /auth/refresh')).toHaveLength(1);
+  });
+
   test('a second 401 is returned instead of refreshing again', async () => {
     const { api, backend } = await setUpApi();
     backend.on('GET /account', refuseRequest(401, 'unauthorized'));

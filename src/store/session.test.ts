@@ -203,6 +203,21 @@ describe('log-out', () => {
     expect(backend.getRequests('POST /auth/refresh')).toEqual([]);
   });
 
+  test("a like whose 401 arrives late is not repeated with the next account's token", async () => {
+    const app = await createTestApp();
+    app.backend.on('POST /swipes', delayResponse(5_000, UNAUTHORIZED));
+    app.store.dispatch(swipeProfile({ toId: 'A', decision: 'like' }));
+    await advanceTime(0);
+
+    await app.store.dispatch(logOut());
+    await logInOtherAccount(app);
+
+    const accessTokens = app.backend
+      .getRequests('POST /swipes')
+      .map(({ accessToken }) => accessToken);
+    expect(accessTokens).toEqual(['access-1']);
+  });
+
   test('it erases the stored cache and queue', async () => {
     const app = await startWithQueuedLike();
     await advanceTime(PERSISTENCE_DELAY_MS);

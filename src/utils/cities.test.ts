@@ -6,6 +6,8 @@ describe('searchCities', () => {
     ['ZÜR', 'Zürich'],
     ['Zu\u0308rich', 'Zürich'],
     ['lodz', 'Łódź'],
+    ['Łódź', 'Łódź'],
+    ['Gießen', 'Gießen'],
     ['giessen', 'Gießen'],
     ['münchen', 'Munich'],
     ['muenchen', 'Munich'],

@@ -4,8 +4,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createFakeBackend, refuseRequest } from '../../../test/fakeBackend';
 import { buildMatch, buildOwnProfile, buildSuggestions } from '../../../test/fixtures';
+import { pressControl } from '../../../test/interactions';
 import { renderWithApp } from '../../../test/render';
-import { flushPromises, setOnline } from '../../../test/testApp';
+import { advanceTime, flushPromises, setOnline } from '../../../test/testApp';
 import { ProfileHeading } from '../../components/ProfileHeading';
 import { emptyFilter } from '../../store';
 import { DiscoverScreen } from './DiscoverScreen';
@@ -40,6 +41,8 @@ async function waitForSwipes(backend, expected) {
   );
 }
 
+afterEach(() => jest.useRealTimers());
+
 test('a drag to the left passes the top card', async () => {
   const { backend } = await renderWithApp(<DiscoverScreen />, { backend: createBackend() });
 
@@ -56,6 +59,19 @@ test('the accessibility action likes the top card', async () => {
   });
 
   await waitForSwipes(backend, [{ toId: 'A', decision: 'like' }]);
+});
+
+test('presses during the exit animation swipe no further card', async () => {
+  jest.useFakeTimers();
+  const { backend } = await renderWithApp(<DiscoverScreen />, { backend: createBackend() });
+
+  for (let pressIndex = 0; pressIndex < 3; pressIndex++) {
+    await pressControl('Like');
+    await act(() => advanceTime(50));
+  }
+  await act(() => advanceTime(1_000));
+
+  expect(backend.getRequests('POST /swipes').map(({ body }) => body.toId)).toEqual(['A']);
 });
 
 test('crossing the commit threshold plays one haptic', async () => {
