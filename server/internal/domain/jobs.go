@@ -25,7 +25,7 @@ type JobAttempt struct {
 	Index int32 `json:"index"`
 }
 
-// Activity is a new match or a new message that a member must hear about.
+// Activity is a new match or a new message that a member must be notified of.
 type Activity struct {
 	MatchID     string    `json:"matchId"`
 	RecipientID uuid.UUID `json:"recipientId"`
