@@ -1146,7 +1146,7 @@ components:
           {
             type: string,
             nullable: true,
-            description: 'Every word must begin a word of the name, tagline, business model, thesis or portfolio. Letter case and accents are ignored.',
+            description: 'Every word must begin a word of the name, tagline, business model, thesis or portfolio; one of 1 or 2 characters must equal a word. Letter case and accents are ignored.',
           }
 
     Filter:
@@ -1182,7 +1182,7 @@ components:
           {
             type: string,
             nullable: true,
-            description: 'Every word must begin a word of the name, tagline, business model, thesis or portfolio. Letter case and accents are ignored.',
+            description: 'Every word must begin a word of the name, tagline, business model, thesis or portfolio; one of 1 or 2 characters must equal a word. Letter case and accents are ignored.',
           }
 
     ScoreBreakdown:

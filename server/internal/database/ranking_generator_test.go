@@ -37,6 +37,7 @@ var (
 	wordPool   = []word{
 		{"Solar", []string{"solar"}},
 		{"sol", []string{"sol"}},
+		{"So", []string{"so"}},
 		{"ZÜRICH", []string{"zurich"}},
 		{"zür", []string{"zur"}},
 		{"Gießen", []string{"giessen"}},

@@ -138,7 +138,9 @@ func (s scenario) passesFilter(candidate member) bool {
 
 func matchesKeyword(keyword, text []word) bool {
 	for _, prefix := range listFoldedWords(keyword) {
-		if !slices.ContainsFunc(listFoldedWords(text), func(folded string) bool { return strings.HasPrefix(folded, prefix) }) {
+		if !slices.ContainsFunc(listFoldedWords(text), func(folded string) bool {
+			return folded == prefix || len(prefix) > 2 && strings.HasPrefix(folded, prefix)
+		}) {
 			return false
 		}
 	}

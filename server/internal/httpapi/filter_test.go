@@ -185,7 +185,7 @@ func TestKeywordMatchesWordPrefixesIgnoringCaseAndAccents(t *testing.T) {
 
 	for keyword, expectedCount := range map[string]int{
 		"lodz": 1, "ZÜR": 1, "saas": 1, "grossspeicher": 1, "wärme": 1, "ampline.io": 1, "O’Neill": 1, "zurich  LODZ": 1,
-		"🚀": 1, `') & !:* \`: 1, "urich": 0, "zurich berlin": 0, "zurich | berlin": 0,
+		"🚀": 1, `') & !:* \`: 1, "IO": 1, "zü": 0, "urich": 0, "zurich berlin": 0, "zurich | berlin": 0,
 	} {
 		viewer.SetFilter(domain.FilterInput{Keyword: &keyword})
 

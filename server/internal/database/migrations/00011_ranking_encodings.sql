@@ -65,10 +65,11 @@ CREATE FUNCTION build_search_vector(content text) RETURNS tsvector
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 AS $$ SELECT strip(to_tsvector('simple', regexp_replace(fold_text(content), '[[:punct:]]', ' ', 'g'))) $$;
 
--- Requires every word of keyword as a prefix. Returns NULL for a keyword without a word.
+-- Requires every word of keyword as a prefix, or as a whole word if it has 1 or 2 characters: such a
+-- prefix would read much of the index. Returns NULL for a keyword without a word.
 CREATE FUNCTION build_search_query(keyword text) RETURNS tsquery
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 AS $$
-    SELECT string_agg(quote_literal(word) || ':*', ' & ')::tsquery
+    SELECT string_agg(quote_literal(word) || CASE WHEN length(word) > 2 THEN ':*' ELSE '' END, ' & ')::tsquery
     FROM unnest(tsvector_to_array(build_search_vector(keyword))) AS word
 $$;
