@@ -4,7 +4,6 @@ import (
 	"context"
 	"errors"
 	"io/fs"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -119,11 +118,7 @@ func (tx *transaction) removeUnreferencedImage(ctx context.Context, ownerID, id 
 	if row.OwnerID != ownerID {
 		return domain.ErrNotFound
 	}
-	profile, err := tx.findProfile(ctx, ownerID)
-	if err != nil {
-		return err
-	}
-	if slices.Contains(listImageIDs(profile.LogoID, profile.PhotoIds), id) {
+	if row.IsInUse {
 		return domain.ErrMediaInUse
 	}
 	return tx.removeMedia(ctx, []uuid.UUID{id})

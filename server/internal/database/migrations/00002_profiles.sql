@@ -10,9 +10,12 @@ CREATE TABLE media (
     id           uuid PRIMARY KEY,
     owner_id     uuid NOT NULL REFERENCES accounts,
     content_type text NOT NULL,
+    -- Never returns to false: an image that leaves its profile is deleted.
+    is_in_use    boolean NOT NULL DEFAULT false,
     created_at   timestamptz NOT NULL
 );
 CREATE INDEX media_owner_id ON media (owner_id);
+CREATE INDEX media_unused ON media (created_at) WHERE NOT is_in_use;
 
 -- openapi.yaml defines the values of industries, cooperation_models and stages.
 CREATE TABLE profiles (

@@ -12,9 +12,4 @@ SELECT id FROM media WHERE owner_id = @owner_id;
 DELETE FROM media WHERE id = ANY(@ids::uuid[]);
 
 -- name: ListUnreferencedMedia :many
-SELECT media.id, media.owner_id
-FROM media
-LEFT JOIN profiles ON profiles.id = media.owner_id
-WHERE media.created_at <= @created_before
-    AND (media.id = profiles.logo_id OR media.id = ANY(profiles.photo_ids)) IS NOT TRUE
-LIMIT @row_limit;
+SELECT id, owner_id FROM media WHERE NOT is_in_use AND created_at <= @created_before LIMIT @row_limit;

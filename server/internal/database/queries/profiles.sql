@@ -35,6 +35,9 @@ JOIN accounts ON accounts.id = profiles.id
 WHERE profiles.id = ANY(@ids::uuid[]);
 
 -- name: UpsertProfile :exec
+WITH used_media AS (
+    UPDATE media SET is_in_use = true WHERE media.id = @logo_id OR media.id = ANY(@photo_ids::uuid[])
+)
 INSERT INTO profiles (
     id, kind, status, has_been_live, name, tagline, city, country_code, lat, lng, industries,
     cooperation_models, website, logo_id, photo_ids, created_at, updated_at
