@@ -24,6 +24,8 @@ export class Device {
 
   private readonly loadedImageUrls = new Set<string>();
 
+  private isOffline = false;
+
   constructor(
     readonly page: Page,
     private readonly previewUrl: string,
@@ -94,12 +96,14 @@ export class Device {
   async goOffline(): Promise<void> {
     // Chromium counts a page that a route served as public, and blocks its sockets to loopback.
     await this.page.context().grantPermissions(['local-network-access']);
+    this.isOffline = true;
     await this.page.route('**', this.serveOffline);
     await this.page.context().setOffline(true);
   }
 
   async goOnline(): Promise<void> {
-    await this.page.unroute('**', this.serveOffline);
+    // `unroute` would also continue the requests that `serveOffline` is still fetching.
+    this.isOffline = false;
     await this.page.context().setOffline(false);
   }
 
@@ -150,7 +154,9 @@ export class Device {
 
   private readonly serveOffline = async (route: Route): Promise<void> => {
     const url = route.request().url();
-    if (url.startsWith(`${this.previewUrl}${API_PATH}/`) && !this.loadedImageUrls.has(url)) {
+    if (!this.isOffline) {
+      await route.fallback();
+    } else if (url.startsWith(`${this.previewUrl}${API_PATH}/`) && !this.loadedImageUrls.has(url)) {
       await route.abort('internetdisconnected');
     } else {
       await route.fulfill({ response: await route.fetch() });
