@@ -3,15 +3,19 @@ import { spawnSync } from 'node:child_process';
 import { replaceDatabaseName } from '../dev/stack/database';
 import { settings } from '../dev/stack/settings';
 
-const { status, error } = spawnSync('go', ['test', '-race', './...', ...process.argv.slice(2)], {
-  cwd: 'server',
-  stdio: 'inherit',
-  env: {
-    TEST_DATABASE_URL: replaceDatabaseName(settings.databaseUrl, 'postgres'),
-    TEST_REDIS_URL: settings.redisUrl,
-    ...process.env,
+const { status, error } = spawnSync(
+  'go',
+  ['test', '-race', '-count=1', './...', ...process.argv.slice(2)],
+  {
+    cwd: 'server',
+    stdio: 'inherit',
+    env: {
+      TEST_DATABASE_URL: replaceDatabaseName(settings.databaseUrl, 'postgres'),
+      TEST_REDIS_URL: settings.redisUrl,
+      ...process.env,
+    },
   },
-});
+);
 
 if (error) {
   throw error;
