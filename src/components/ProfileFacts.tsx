@@ -29,7 +29,7 @@ export function listProfileFacts(t: TFunction, { profile, distanceKm }: Props): 
   }
   if (investor) {
     facts.push(
-      { label: t('profile.facts.stages'), value: formatStages(t, investor.stages), flexShrink: 3 },
+      { label: t('profile.facts.stages'), value: formatStages(t, investor.stages), flexShrink: 2 },
       { label: t('profile.facts.ticket'), value: formatTicketRange(t, investor), flexShrink: 1 },
     );
   }
