@@ -26,6 +26,8 @@ export const lightColors = {
   textMuted: '#6B646E',
   border: '#D5CFD4',
   divider: '#EEEAED',
+  /** Separates stacked cards where their shadow is invisible. */
+  cardEdge: 'transparent',
   success: '#17753A',
   successTint: '#E7F5EC',
   error: '#B3261E',
@@ -50,6 +52,7 @@ export const darkColors: Colors = {
   textMuted: '#ADA5B0',
   border: '#4A434D',
   divider: '#2E2930',
+  cardEdge: '#3A343D',
   success: '#6FD394',
   successTint: '#14291C',
   error: '#FFB4AB',

@@ -154,6 +154,6 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
-    boxShadow: shadows.card,
+    boxShadow: `0 0 0 1px ${colors.cardEdge}, ${shadows.card}`,
   },
 }));
