@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { getSharedItems } from '../utils/profileOverlap';
 import { Tag } from './Tag';
 import { WrapRow } from './WrapRow';
 
@@ -10,7 +11,7 @@ type Props<Value> = {
 };
 
 export function OverlapTags<Value extends string>({ values, ownValues, getLabel }: Props<Value>) {
-  const sharedValues = values.filter(value => ownValues.includes(value));
+  const sharedValues = getSharedItems(values, ownValues);
   const otherValues = values.filter(value => !ownValues.includes(value));
   return (
     <WrapRow>
